@@ -1,0 +1,54 @@
+const PURE_MODULES = 'src/(api|chart|data|engraving|formats|playback|storage|sync)';
+const PURE_TEST_PATTERNS = [`<rootDir>/${PURE_MODULES}/`, '<rootDir>/test/'];
+/** Packages that publish untranspiled ES modules, in addition to those that jest-expo lists. */
+const ESM_PACKAGES = '@shopify|@gorhom|immer';
+
+function createBabelTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  return { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }] };
+}
+
+function createPlatformProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: PURE_TEST_PATTERNS,
+    testEnvironment: '<rootDir>/test/jest/skia-environment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { ...preset.transform, ...createBabelTransform(platform) },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES}|`),
+    ),
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native$': require.resolve('lucide-react-native'),
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/react-native-skia/jestSetup.js',
+      '<rootDir>/test/jest/native-mocks.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/fail-on-console-error.js'],
+  };
+}
+
+module.exports = {
+  // The first render of the router transforms every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/src', '<rootDir>/test'],
+      testRegex: [`/${PURE_MODULES}/.*\\.test\\.ts$`, '/test/__tests__/.*\\.test\\.ts$'],
+      transform: { '\\.ts$': '<rootDir>/test/jest/esbuild-transformer.js' },
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      setupFilesAfterEnv: ['<rootDir>/test/jest/fail-on-console-error.js'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

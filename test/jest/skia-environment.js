@@ -1,0 +1,12 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+const canvasKitPromise = initializeCanvasKit();
+
+/** Gives Skia's Jest mock a real CanvasKit, so that tests draw real pixels. */
+module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await canvasKitPromise;
+  }
+};
