@@ -1,9 +1,11 @@
 import { PIECE_ORDER } from './kit';
 import {
+  MAX_MEASURE_COUNT,
   MIN_REPEAT_COUNT,
   type ChartContent,
   type Measure,
   type Note,
+  type Piece,
   type Subdivision,
 } from './model';
 
@@ -24,6 +26,14 @@ export function getMeasureAt(content: ChartContent, measureIndex: number): Measu
 
 export function listMeasures(content: ChartContent): Measure[] {
   return content.measureOrder.map((measureId) => content.measures[measureId]);
+}
+
+export function canAddMeasures(content: ChartContent, count: number): boolean {
+  return content.measureOrder.length + count <= MAX_MEASURE_COUNT;
+}
+
+export function findNote(measure: Measure, piece: Piece, slot: number): Note | undefined {
+  return measure.notes.find((note) => note.piece === piece && note.slot === slot);
 }
 
 /** Returns a copy in canonical order: by slot, then from the top of the staff down. */

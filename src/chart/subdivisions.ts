@@ -15,3 +15,8 @@ export function isSubdivisionValid(timeSig: TimeSig, subdivision: Subdivision): 
   const { beatCount, beatUnit } = TIME_SIGS[timeSig];
   return (beatCount * subdivision) % beatUnit === 0;
 }
+
+/** Returns `subdivision`, or eighths when `timeSig` cannot be divided by it. */
+export function fitSubdivision(timeSig: TimeSig, subdivision: Subdivision): Subdivision {
+  return isSubdivisionValid(timeSig, subdivision) ? subdivision : 8;
+}

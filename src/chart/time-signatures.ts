@@ -43,3 +43,8 @@ export function getMeasureTimeSig(
 ): TimeSig {
   return measure.timeSig ?? content.timeSig;
 }
+
+/** Only a quarter-note beat can have a triplet grid. */
+export function supportsTuplets(timeSig: TimeSig): boolean {
+  return TIME_SIGS[timeSig].beatUnit === 4;
+}
