@@ -1,0 +1,137 @@
+/**
+ * The engraver's output. Coordinates are in staff spaces with the y axis pointing down; within a
+ * system, the origin is the left end of the top staff line.
+ */
+import type { GlyphName } from './generated/glyphs';
+
+export type TextRole =
+  | 'title'
+  | 'pageHeader'
+  | 'tempo'
+  | 'section'
+  | 'cue'
+  | 'ending'
+  | 'playCount'
+  | 'repeatCount'
+  | 'measureNumber'
+  | 'sticking'
+  | 'count'
+  | 'keyLabel';
+
+/** What an item denotes. Renderers choose colours by role. */
+export type Role =
+  | TextRole
+  | 'staffLine'
+  | 'barline'
+  | 'clef'
+  | 'timeSignature'
+  | 'notehead'
+  | 'ledgerLine'
+  | 'parenthesis'
+  | 'dot'
+  | 'stem'
+  | 'flag'
+  | 'beam'
+  | 'tremolo'
+  | 'articulation'
+  | 'graceNote'
+  | 'slur'
+  | 'tuplet'
+  | 'rest'
+  | 'measureRepeat'
+  | 'hairpin';
+
+/** Colours by role. A role without an entry has the renderer's ink colour. */
+export type Palette = Partial<Record<Role, string>>;
+
+export interface GlyphItem {
+  readonly kind: 'glyph';
+  readonly role: Role;
+  readonly glyph: GlyphName;
+  readonly x: number;
+  readonly y: number;
+  readonly scale: number;
+}
+
+/** A stroke with butt caps from (x, y) to (x + dx, y + dy). */
+export interface LineItem {
+  readonly kind: 'line';
+  readonly role: Role;
+  readonly x: number;
+  readonly y: number;
+  readonly dx: number;
+  readonly dy: number;
+  readonly thickness: number;
+}
+
+export interface RectangleItem {
+  readonly kind: 'rectangle';
+  readonly role: Role;
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A slur from (x, y) to (x + dx, y + dy) whose midpoint is `depth` below the straight line. */
+export interface CurveItem {
+  readonly kind: 'curve';
+  readonly role: Role;
+  readonly x: number;
+  readonly y: number;
+  readonly dx: number;
+  readonly dy: number;
+  readonly depth: number;
+}
+
+/** One line of text with its baseline at `y`. */
+export interface TextItem {
+  readonly kind: 'text';
+  readonly role: TextRole;
+  readonly text: string;
+  readonly x: number;
+  readonly y: number;
+  readonly anchor: 'start' | 'middle' | 'end';
+  readonly fontSize: number;
+  readonly fontStyle: 'regular' | 'bold' | 'italic';
+}
+
+export type DisplayItem = GlyphItem | LineItem | RectangleItem | CurveItem | TextItem;
+
+export function createGlyph(
+  role: Role,
+  glyph: GlyphName,
+  x: number,
+  y: number,
+  scale = 1,
+): GlyphItem {
+  return { kind: 'glyph', role, glyph, x, y, scale };
+}
+
+export function createLine(
+  role: Role,
+  x: number,
+  y: number,
+  dx: number,
+  dy: number,
+  thickness: number,
+): LineItem {
+  return { kind: 'line', role, x, y, dx, dy, thickness };
+}
+
+export function createRectangle(
+  role: Role,
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): RectangleItem {
+  return { kind: 'rectangle', role, x, y, width, height };
+}
+
+export function translateItem(item: DisplayItem, dx: number): DisplayItem {
+  // Nearly every translated item is a glyph, and a literal is faster than a spread without a JIT.
+  return item.kind === 'glyph'
+    ? createGlyph(item.role, item.glyph, item.x + dx, item.y, item.scale)
+    : { ...item, x: item.x + dx };
+}
