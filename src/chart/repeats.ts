@@ -1,21 +1,17 @@
 import { sum } from 'es-toolkit';
 
+import { getRangeLength, type MeasureRange } from './measure-range';
 import { listMeasures } from './measures';
 import type { ChartContent, Measure } from './model';
+import { listSections } from './sections';
 
-/** Measure indexes; both ends are inclusive. */
-export interface MeasureSpan {
-  startIndex: number;
-  endIndex: number;
-}
-
-export interface Repeat extends MeasureSpan {
+export interface Repeat extends MeasureRange {
   /** Total number of passes. */
   count: number;
   /** Played on every pass but the last. It ends at `endIndex` and contains no other repeat. */
-  firstEnding?: MeasureSpan;
+  firstEnding?: MeasureRange;
   /** Starts at `endIndex + 1`. Present only together with `firstEnding`. */
-  secondEnding?: MeasureSpan;
+  secondEnding?: MeasureRange;
 }
 
 /**
@@ -29,38 +25,38 @@ export function listRepeats(content: ChartContent): Repeat[] {
   measures.forEach((measure, measureIndex) => {
     if (measure.repeatStart) openStartIndexes.push(measureIndex);
     if (!measure.repeatEnd) return;
-    const span = { startIndex: openStartIndexes.pop() ?? 0, endIndex: measureIndex };
-    const firstEnding = findFirstEnding(measures, span);
+    const range = { startIndex: openStartIndexes.pop() ?? 0, endIndex: measureIndex };
+    const firstEnding = findFirstEnding(measures, range);
     const secondEnding = firstEnding && findSecondEnding(measures, measureIndex + 1);
-    repeats.push({ ...span, count: measure.repeatCount, firstEnding, secondEnding });
+    repeats.push({ ...range, count: measure.repeatCount, firstEnding, secondEnding });
   });
   return repeats;
 }
 
 /**
- * Counts the measures heard in one run through `span` (default: the whole chart), with the repeats
+ * Counts the measures heard in one run through `range` (default: the whole chart), with the repeats
  * that lie wholly inside it. Nested counts multiply, so the result can be as large as Infinity.
  */
 export function countPlayedMeasures(
   content: ChartContent,
-  span: MeasureSpan = { startIndex: 0, endIndex: content.measureOrder.length - 1 },
+  range: MeasureRange = { startIndex: 0, endIndex: content.measureOrder.length - 1 },
   repeats: readonly Repeat[] = listRepeats(content),
 ): number {
   // Played length of each outermost repeat so far, less its written length.
   const extraCounts: { startIndex: number; extraCount: number }[] = [];
   for (const repeat of repeats) {
-    if (repeat.startIndex < span.startIndex || repeat.endIndex > span.endIndex) continue;
+    if (repeat.startIndex < range.startIndex || repeat.endIndex > range.endIndex) continue;
     const outerCount = extraCounts.findLastIndex((item) => item.startIndex < repeat.startIndex) + 1;
     const innerExtraCount = sum(extraCounts.splice(outerCount).map((item) => item.extraCount));
-    const writtenCount = getSpanLength(repeat);
-    const skippedCount = repeat.firstEnding ? getSpanLength(repeat.firstEnding) : 0;
+    const writtenCount = getRangeLength(repeat);
+    const skippedCount = repeat.firstEnding ? getRangeLength(repeat.firstEnding) : 0;
     const playedCount = (writtenCount + innerExtraCount) * repeat.count - skippedCount;
     extraCounts.push({ startIndex: repeat.startIndex, extraCount: playedCount - writtenCount });
   }
-  return getSpanLength(span) + sum(extraCounts.map((item) => item.extraCount));
+  return getRangeLength(range) + sum(extraCounts.map((item) => item.extraCount));
 }
 
-export interface PlayedSection extends MeasureSpan {
+export interface PlayedSection extends MeasureRange {
   name: string;
   playedMeasureCount: number;
 }
@@ -68,15 +64,11 @@ export interface PlayedSection extends MeasureSpan {
 /** Lists the named sections. Measures before the first name belong to none. */
 export function listPlayedSections(content: ChartContent): PlayedSection[] {
   const repeats = listRepeats(content);
-  const starts: { name: string; startIndex: number }[] = [];
-  listMeasures(content).forEach(({ section }, startIndex) => {
-    if (section !== undefined) starts.push({ name: section, startIndex });
-  });
-  return starts.map(({ name, startIndex }, sectionIndex) => {
-    const nextStartIndex = starts[sectionIndex + 1]?.startIndex ?? content.measureOrder.length;
-    const span = { startIndex, endIndex: nextStartIndex - 1 };
-    return { name, ...span, playedMeasureCount: countPlayedMeasures(content, span, repeats) };
-  });
+  return listSections(content).flatMap(({ name, range }) =>
+    name === undefined
+      ? []
+      : { name, ...range, playedMeasureCount: countPlayedMeasures(content, range, repeats) },
+  );
 }
 
 const MAX_DISPLAYED_COUNT = 9999;
@@ -86,14 +78,10 @@ export function formatPlayedMeasureCount(count: number): string {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
-function getSpanLength({ startIndex, endIndex }: MeasureSpan): number {
-  return endIndex - startIndex + 1;
-}
-
 function findFirstEnding(
   measures: readonly Measure[],
-  repeat: MeasureSpan,
-): MeasureSpan | undefined {
+  repeat: MeasureRange,
+): MeasureRange | undefined {
   const { endIndex } = repeat;
   if (measures[endIndex].ending !== 1) return undefined;
   let startIndex = endIndex;
@@ -108,7 +96,7 @@ function findFirstEnding(
 function findSecondEnding(
   measures: readonly Measure[],
   startIndex: number,
-): MeasureSpan | undefined {
+): MeasureRange | undefined {
   if (measures[startIndex]?.ending !== 2) return undefined;
   let endIndex = startIndex;
   while (!measures[endIndex].repeatEnd && measures[endIndex + 1]?.ending === 2) endIndex += 1;
