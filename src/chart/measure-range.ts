@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
 
+import type { ChartContent } from './model';
+
 /** Consecutive measures, by zero-based index. Both ends are inclusive. */
 export interface MeasureRange {
   startIndex: number;
@@ -9,6 +11,14 @@ export interface MeasureRange {
 /** Accepts the two ends in either order. One index gives a range of one measure. */
 export function createRange(index: number, otherIndex: number = index): MeasureRange {
   return { startIndex: Math.min(index, otherIndex), endIndex: Math.max(index, otherIndex) };
+}
+
+export function createRangeOfLength(startIndex: number, length: number): MeasureRange {
+  return { startIndex, endIndex: startIndex + length - 1 };
+}
+
+export function getChartRange(content: ChartContent): MeasureRange {
+  return createRangeOfLength(0, content.measureOrder.length);
 }
 
 export function getRangeLength({ startIndex, endIndex }: MeasureRange): number {

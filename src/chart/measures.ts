@@ -1,4 +1,5 @@
 import { PIECE_ORDER } from './kit';
+import type { MeasureRange } from './measure-range';
 import {
   MAX_MEASURE_COUNT,
   MIN_REPEAT_COUNT,
@@ -26,6 +27,12 @@ export function getMeasureAt(content: ChartContent, measureIndex: number): Measu
 
 export function listMeasures(content: ChartContent): Measure[] {
   return content.measureOrder.map((measureId) => content.measures[measureId]);
+}
+
+export function listRangeMeasures(content: ChartContent, range: MeasureRange): Measure[] {
+  return content.measureOrder
+    .slice(range.startIndex, range.endIndex + 1)
+    .map((measureId) => content.measures[measureId]);
 }
 
 export function canAddMeasures(content: ChartContent, count: number): boolean {

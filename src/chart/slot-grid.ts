@@ -51,6 +51,10 @@ export function getMeasureGrid(content: Pick<ChartContent, 'timeSig'>, measure: 
   return getSlotGrid(getMeasureTimeSig(content, measure), measure.subdivision, measure.tuplets);
 }
 
+export function hasSlot(grid: SlotGrid, slot: number): boolean {
+  return slot in grid.slots;
+}
+
 /** Returns the slot whose onset is `tick`, or undefined when `tick` is not on the grid. */
 export function findSlotAtTick(grid: SlotGrid, tick: number): number | undefined {
   const slot = grid.slots.findIndex((gridSlot) => gridSlot.tick === tick);
