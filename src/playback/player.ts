@@ -1,0 +1,152 @@
+import { noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Articulation, Piece } from '@/src/chart/model';
+
+import type { AudioOutput } from './audio-output';
+import { createAudioSession } from './audio-session';
+import { listPreviewHits } from './note-hits';
+import type { PlayedSlot } from './played-slot';
+import { createScheduler, type PlaybackSource, type Scheduler } from './scheduler';
+
+/** One display frame. The timer only triggers work; every time comes from the audio clock. */
+const TIMER_INTERVAL_MS = 16;
+
+export type PlaybackStatus = 'stopped' | 'countingIn' | 'playing' | 'failed';
+
+/** Changes at most once per measure or count-in beat, so it can drive React renders. */
+export interface PlayerState {
+  /** Identifies what is playing, or what failed to play. */
+  sourceKey: string | null;
+  status: PlaybackStatus;
+  /** The start measure until the first slot sounds. */
+  measureIndex: number | null;
+  /** Counted from 1. */
+  countInBeat: number | null;
+  /** The tempo that is heard, after practice speed and the trainer. */
+  bpm: number | null;
+}
+
+export interface Playhead {
+  measureIndex: number;
+  slot: number;
+  /** Written ticks from the start of the measure. */
+  tick: number;
+}
+
+export interface Player {
+  store: StoreApi<PlayerState>;
+  /** The sounding slot; null when stopped or counting in. */
+  playheadStore: StoreApi<Playhead | null>;
+  preloadSamples(): void;
+  /** Replaces whatever is playing. A failure sets the status and never rejects. */
+  play(sourceKey: string, source: PlaybackSource): Promise<void>;
+  /** Stops and clears a failure. With `sourceKey`, any other source is left alone. */
+  stop(sourceKey?: string): void;
+  /** Stops and releases the audio hardware, for an interruption or the background. */
+  suspend(): void;
+  /** Plays one note, unless a source is playing. */
+  previewNote(piece: Piece, articulation: Articulation): void;
+}
+
+const STOPPED: PlayerState = {
+  sourceKey: null,
+  status: 'stopped',
+  measureIndex: null,
+  countInBeat: null,
+  bpm: null,
+};
+
+export function isRunning(status: PlaybackStatus): boolean {
+  return status === 'playing' || status === 'countingIn';
+}
+
+export function createPlayer(output: AudioOutput): Player {
+  const session = createAudioSession(output);
+  const store = createStore(() => STOPPED);
+  const playheadStore = createStore<Playhead | null>(() => null);
+  let timer: ReturnType<typeof setInterval> | undefined;
+  /** Lets a request that waited for the audio session see that a later one has replaced it. */
+  let latestRequestId = 0;
+
+  function endPlayback(finalState: PlayerState): void {
+    latestRequestId += 1;
+    clearInterval(timer);
+    session.markIdle();
+    playheadStore.setState(null, true);
+    store.setState(finalState, true);
+  }
+
+  function stop(sourceKey?: string): void {
+    if (sourceKey !== undefined && sourceKey !== store.getState().sourceKey) return;
+    session.fadeOutVoices();
+    endPlayback(STOPPED);
+  }
+
+  function suspend(): void {
+    session.suspend();
+    endPlayback(STOPPED);
+  }
+
+  function publishSlot({ measureIndex, slot, tick, bpm, countInBeat }: PlayedSlot): void {
+    const isCountingIn = countInBeat !== undefined;
+    setStateIfChanged(playheadStore, isCountingIn ? null : { measureIndex, slot, tick });
+    setStateIfChanged<PlayerState>(store, {
+      sourceKey: store.getState().sourceKey,
+      status: isCountingIn ? 'countingIn' : 'playing',
+      measureIndex,
+      countInBeat: countInBeat ?? null,
+      bpm,
+    });
+  }
+
+  function advancePlayback(scheduler: Scheduler): void {
+    const context = output.getContext();
+    // Creating nodes on a context that the system has suspended eventually blocks the JS thread.
+    if (context.state !== 'running') return suspend();
+    const { audibleSlot, hasEnded } = scheduler.advance(context.currentTime);
+    if (hasEnded) endPlayback(STOPPED);
+    else if (audibleSlot) publishSlot(audibleSlot);
+  }
+
+  async function play(sourceKey: string, source: PlaybackSource): Promise<void> {
+    stop();
+    const requestId = latestRequestId;
+    const status = source.countInBars > 0 ? 'countingIn' : 'playing';
+    store.setState({ sourceKey, status, measureIndex: source.startMeasureIndex });
+    try {
+      const sampler = await session.activate();
+      if (requestId !== latestRequestId) return;
+      const scheduler = createScheduler(source, sampler, output.getContext().currentTime);
+      timer = setInterval(() => advancePlayback(scheduler), TIMER_INTERVAL_MS);
+      advancePlayback(scheduler);
+    } catch {
+      if (requestId === latestRequestId) endPlayback({ ...STOPPED, sourceKey, status: 'failed' });
+    }
+  }
+
+  async function playNote(piece: Piece, articulation: Articulation): Promise<void> {
+    if (isRunning(store.getState().status)) return;
+    const requestId = ++latestRequestId;
+    const sampler = await session.activate();
+    if (requestId !== latestRequestId) return;
+    listPreviewHits(piece, articulation, output.getContext().currentTime).forEach(sampler.playHit);
+    session.markIdle();
+  }
+
+  return {
+    store,
+    playheadStore,
+    preloadSamples: session.preloadSamples,
+    play,
+    stop,
+    suspend,
+    // Writing goes on without sound; Play is what reports an audio failure.
+    previewNote: (piece, articulation) => void playNote(piece, articulation).catch(noop),
+  };
+}
+
+function setStateIfChanged<State>(store: StoreApi<State>, state: State): void {
+  if (!shallow(store.getState(), state)) store.setState(state, true);
+}
