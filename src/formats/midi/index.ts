@@ -1,0 +1,2 @@
+export { exportMidi } from './export-midi';
+export { importMidi } from './import-midi';
