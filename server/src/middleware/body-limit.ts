@@ -1,0 +1,12 @@
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { ApiError } from '../errors.js';
+
+export function limitBodySize(maxBytes: number): MiddlewareHandler<object> {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError: () => {
+      throw new ApiError('payload_too_large', `The request body exceeds ${maxBytes} bytes`);
+    },
+  });
+}
