@@ -1,0 +1,52 @@
+import { FORMAT_VERSION, type ChartContent } from '@/src/chart/model';
+import { parseChartContent } from '@/src/chart/schema';
+import { z } from 'zod';
+import { assertInputSize } from './import-limits';
+import { ImportError, type ImportResult } from './import-result';
+
+export const CHART_FILE_EXTENSION = 'flamacue';
+export const CHART_FILE_MIME_TYPE = 'application/vnd.flamacue+json';
+
+const FORMAT_NAME = 'flamacue';
+
+const envelopeSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.int().positive(),
+  content: z.unknown().optional(),
+});
+
+/** Returns the text of a chart file. It holds the content only: no chart id, owner or timestamps. */
+export function exportChartFile(content: ChartContent): string {
+  return `${JSON.stringify({ format: FORMAT_NAME, formatVersion: FORMAT_VERSION, content })}\n`;
+}
+
+/** Returns exactly the exported content. Throws an ImportError that names the cause otherwise. */
+export function importChartFile(text: string): ImportResult {
+  assertInputSize('file', text.length);
+  const value = runOrRefuse(
+    (): unknown => JSON.parse(text.trim()),
+    'This chart file is cut short or damaged. Ask for it to be sent again.',
+  );
+  const envelope = runOrRefuse(
+    () => envelopeSchema.parse(value),
+    'This is data from another app, not a Flamacue chart file.',
+  );
+  if (envelope.formatVersion > FORMAT_VERSION) {
+    throw new ImportError(
+      'This chart was made with a newer version of Flamacue. Update the app to open it.',
+    );
+  }
+  const content = runOrRefuse(
+    () => parseChartContent(envelope.content),
+    'This chart file is damaged: part of it isn’t a valid chart. Ask for it to be exported again.',
+  );
+  return { content, warnings: [] };
+}
+
+function runOrRefuse<Value>(parse: () => Value, message: string): Value {
+  try {
+    return parse();
+  } catch (cause) {
+    throw new ImportError(message, { cause });
+  }
+}
