@@ -6,3 +6,8 @@ export function countCodePoints(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return Array.from(text.trim()).slice(0, maxLength).join('').trim();
 }
+
+/** Returns "1 note" or "3 notes". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,84 @@
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import {
+  createEditorStore,
+  getSelectedRange,
+  type EditorState,
+  type EditorStore,
+} from '@/src/chart/editor-store';
+import type { MeasureRange } from '@/src/chart/measure-range';
+import type { ChartContent } from '@/src/chart/model';
+import { describeRemovedHairpins } from '@/src/components/arrange/messages';
+import { useToast } from '@/src/components/controls';
+import { useRequiredContext } from '@/src/hooks/useRequiredContext';
+
+import { useRepository } from './library-context';
+
+const EditorContext = createContext<EditorStore | null>(null);
+
+interface EditorProviderProps extends PropsWithChildren {
+  /** Read once, like `initialContent`: remount the provider to open another chart. */
+  chartId: string;
+  initialContent: ChartContent;
+}
+
+export function EditorProvider({
+  chartId,
+  initialContent,
+  children,
+}: EditorProviderProps): ReactElement {
+  const repository = useRepository();
+  const showToast = useToast();
+  const [store] = useState(() =>
+    createEditorStore({
+      chartId,
+      content: initialContent,
+      onContentChange: (content) => repository.saveContent(chartId, content),
+      onHairpinsRemoved: (spans) => showToast(describeRemovedHairpins(spans)),
+    }),
+  );
+
+  useEffect(() => {
+    const unsubscribe = repository.subscribeToChart(chartId, (content) => {
+      if (content) store.getState().replaceContent(content);
+    });
+    return () => {
+      unsubscribe();
+      repository.flush();
+    };
+  }, [chartId, repository, store]);
+
+  return <EditorContext value={store}>{children}</EditorContext>;
+}
+
+export function useEditorStore(): EditorStore {
+  return useRequiredContext(EditorContext, 'EditorProvider');
+}
+
+export function useEditor<Selection>(selector: (state: EditorState) => Selection): Selection {
+  return useStore(useEditorStore(), selector);
+}
+
+export function useSelectedRange(): MeasureRange {
+  return useEditor(useShallow(getSelectedRange));
+}
+
+export function selectCanUndo(state: EditorState): boolean {
+  return state.history.undoStack.length > 0;
+}
+
+export function selectCanRedo(state: EditorState): boolean {
+  return state.history.redoStack.length > 0;
+}
+
+export function selectIsSelectingRange(state: EditorState): boolean {
+  return state.rangeAnchorIndex !== null;
+}
