@@ -11,7 +11,7 @@ import axios, {
 
 import { ApiError, createStatusError } from './api-error';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
