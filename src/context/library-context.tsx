@@ -1,4 +1,10 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +17,7 @@ import { useServices } from './services-context';
 
 const RepositoryContext = createContext<ChartRepository | null>(null);
 
-export function LibraryProvider({ children }: { children: ReactNode }): ReactElement {
+export function LibraryProvider({ children }: PropsWithChildren): ReactElement {
   const { fileStore, createId } = useServices();
   const [repository] = useState(() =>
     createChartRepository({ fileStore, clock: systemClock, createId }),

@@ -14,6 +14,7 @@ export const storedSummarySchema = chartRecordSchema
     ownerId: true,
     updatedAt: true,
     deletedAt: true,
+    version: true,
     syncState: true,
     syncError: true,
   })
@@ -32,7 +33,15 @@ export interface ChartSummary
 
 export function summarizeRecord(record: ChartRecord): ChartSummary {
   return completeSummary({
-    ...pick(record, ['id', 'ownerId', 'updatedAt', 'deletedAt', 'syncState', 'syncError']),
+    ...pick(record, [
+      'id',
+      'ownerId',
+      'updatedAt',
+      'deletedAt',
+      'version',
+      'syncState',
+      'syncError',
+    ]),
     measureCount: record.content.measureOrder.length,
     preview: createPreview(record.content),
   });
