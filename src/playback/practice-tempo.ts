@@ -1,3 +1,5 @@
+import { MAX_BPM } from '@/src/chart/model';
+
 export interface SpeedTrainer {
   stepBpm: number;
   /** Loop passes between two steps. */
@@ -21,4 +23,13 @@ export function getPracticeBpm(
   if (!trainer || trainer.targetBpm <= startBpm) return startBpm;
   const stepCount = Math.floor(completedPassCount / trainer.passCount);
   return Math.min(startBpm + stepCount * trainer.stepBpm, trainer.targetBpm);
+}
+
+const DEFAULT_INCREASE_BPM = 20;
+
+/** Aims for the chart's tempo when practice starts below it, and otherwise for a little more. */
+export function createDefaultTrainer(chartBpm: number, startBpm: number): SpeedTrainer {
+  const targetBpm =
+    startBpm < chartBpm ? chartBpm : Math.min(startBpm + DEFAULT_INCREASE_BPM, MAX_BPM);
+  return { stepBpm: 5, passCount: 2, targetBpm };
 }

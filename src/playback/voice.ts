@@ -44,7 +44,7 @@ export function startVoice(
       gainNode.gain.linearRampToValueAtTime(0, voice.endSeconds);
       source.stop(voice.endSeconds);
     },
-    stop: () => source.stop(0),
+    stop: () => source.stop(context.currentTime),
   };
   return voice;
 }
