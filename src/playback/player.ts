@@ -12,6 +12,8 @@ import { createScheduler, type PlaybackSource, type Scheduler } from './schedule
 
 /** One display frame. The timer only triggers work; every time comes from the audio clock. */
 const TIMER_INTERVAL_MS = 16;
+/** The context reads as suspended while its driver starts, and restarts for another output. */
+const DRIVER_TIMEOUT_MS = 3000;
 
 export type PlaybackStatus = 'stopped' | 'countingIn' | 'playing' | 'failed';
 
@@ -101,13 +103,30 @@ export function createPlayer(output: AudioOutput): Player {
     });
   }
 
-  function advancePlayback(scheduler: Scheduler): void {
+  function failPlayback(): void {
+    session.suspend();
+    endPlayback({ ...STOPPED, sourceKey: store.getState().sourceKey, status: 'failed' });
+  }
+
+  function runScheduler(scheduler: Scheduler): void {
     const context = output.getContext();
-    // Creating nodes on a context that the system has suspended eventually blocks the JS thread.
-    if (context.state !== 'running') return suspend();
-    const { audibleSlot, hasEnded } = scheduler.advance(context.currentTime);
-    if (hasEnded) endPlayback(STOPPED);
-    else if (audibleSlot) publishSlot(audibleSlot);
+    let suspendedMs = 0;
+
+    function advancePlayback(): void {
+      // Creating nodes on a context that is not rendering eventually blocks the JS thread.
+      if (context.state !== 'running') {
+        suspendedMs += TIMER_INTERVAL_MS;
+        if (suspendedMs > DRIVER_TIMEOUT_MS) failPlayback();
+        return;
+      }
+      suspendedMs = 0;
+      const { audibleSlot, hasEnded } = scheduler.advance(context.currentTime);
+      if (hasEnded) endPlayback(STOPPED);
+      else if (audibleSlot) publishSlot(audibleSlot);
+    }
+
+    timer = setInterval(advancePlayback, TIMER_INTERVAL_MS);
+    advancePlayback();
   }
 
   async function play(sourceKey: string, source: PlaybackSource): Promise<void> {
@@ -118,21 +137,20 @@ export function createPlayer(output: AudioOutput): Player {
     try {
       const sampler = await session.activate();
       if (requestId !== latestRequestId) return;
-      const scheduler = createScheduler(source, sampler, output.getContext().currentTime);
-      timer = setInterval(() => advancePlayback(scheduler), TIMER_INTERVAL_MS);
-      advancePlayback(scheduler);
+      runScheduler(createScheduler(source, sampler, output.getContext().currentTime));
     } catch {
-      if (requestId === latestRequestId) endPlayback({ ...STOPPED, sourceKey, status: 'failed' });
+      if (requestId === latestRequestId) failPlayback();
     }
   }
 
   async function playNote(piece: Piece, articulation: Articulation): Promise<void> {
     if (isRunning(store.getState().status)) return;
     const requestId = ++latestRequestId;
-    const sampler = await session.activate();
+    const activation = session.activate();
+    session.markIdle();
+    const sampler = await activation;
     if (requestId !== latestRequestId) return;
     listPreviewHits(piece, articulation, output.getContext().currentTime).forEach(sampler.playHit);
-    session.markIdle();
   }
 
   return {
