@@ -1,3 +1,7 @@
+import { formatCount } from '@/src/chart/text';
+
+const MAX_MESSAGE_COUNT = 30;
+
 export interface WarningCollector {
   /** Records a complete sentence. Duplicates are reported once. */
   addMessage: (message: string) => void;
@@ -29,10 +33,16 @@ export function createWarningCollector(): WarningCollector {
       const previousCount = countedWarnings.get(key)?.count ?? 0;
       countedWarnings.set(key, { noun, outcome, count: previousCount + count });
     },
-    listMessages: () => [...messages, ...Array.from(countedWarnings.values(), formatWarning)],
+    listMessages() {
+      const allMessages = [...messages, ...Array.from(countedWarnings.values(), formatWarning)];
+      const hiddenCount = allMessages.length - MAX_MESSAGE_COUNT;
+      if (hiddenCount <= 0) return allMessages;
+      const summary = `And ${formatCount(hiddenCount, 'more warning')}.`;
+      return [...allMessages.slice(0, MAX_MESSAGE_COUNT), summary];
+    },
   };
 }
 
 function formatWarning({ noun, outcome, count }: CountedWarning): string {
-  return count === 1 ? `1 ${noun} was ${outcome}.` : `${count} ${noun}s were ${outcome}.`;
+  return `${formatCount(count, noun)} ${count === 1 ? 'was' : 'were'} ${outcome}.`;
 }
