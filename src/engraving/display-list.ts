@@ -38,6 +38,7 @@ export type Role =
   | 'slur'
   | 'tuplet'
   | 'rest'
+  | 'multiMeasureRest'
   | 'measureRepeat'
   | 'hairpin';
 
@@ -129,9 +130,13 @@ export function createRectangle(
   return { kind: 'rectangle', role, x, y, width, height };
 }
 
-export function translateItem(item: DisplayItem, dx: number): DisplayItem {
+export function translateItem(item: DisplayItem, dx: number, dy = 0): DisplayItem {
   // Nearly every translated item is a glyph, and a literal is faster than a spread without a JIT.
   return item.kind === 'glyph'
-    ? createGlyph(item.role, item.glyph, item.x + dx, item.y, item.scale)
-    : { ...item, x: item.x + dx };
+    ? createGlyph(item.role, item.glyph, item.x + dx, item.y + dy, item.scale)
+    : { ...item, x: item.x + dx, y: item.y + dy };
+}
+
+export function translateItems(items: readonly DisplayItem[], dx: number, dy = 0): DisplayItem[] {
+  return items.map((item) => translateItem(item, dx, dy));
 }

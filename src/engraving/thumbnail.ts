@@ -1,0 +1,73 @@
+import { listHairpinSpans } from '@/src/chart/hairpin-spans';
+import type { ChartContent } from '@/src/chart/model';
+import { getMeasureTimeSig } from '@/src/chart/time-signatures';
+
+import type { Palette } from './display-list';
+import { fitSystem, type MeasureRegion } from './fitted-system';
+import type { SystemContent } from './score/score';
+import { createStaffMeasure } from './score/staff-measures';
+import { renderSvg } from './svg';
+
+/** In staff spaces. Notation that is taller is scaled down. */
+export const THUMBNAIL_HEIGHT = 12;
+
+const STAFF_Y = 7.1;
+const PADDING = 0.1;
+
+interface ThumbnailOptions {
+  startMeasureIndex: number;
+  /** May reach past the end of the chart. */
+  measureCount: number;
+  /** In staff spaces. */
+  width: number;
+  palette?: Palette;
+}
+
+interface Thumbnail {
+  /** Its viewBox is `width` by THUMBNAIL_HEIGHT, and its ink is `currentColor`. */
+  svg: string;
+  measures: readonly MeasureRegion[];
+}
+
+/** Renders a range of measures as one system, without the text and brackets above the staff. */
+export function renderThumbnail(content: ChartContent, options: ThumbnailOptions): Thumbnail {
+  const { width, palette } = options;
+  const { items, scale, staffY, measures } = fitSystem(createExcerpt(content, options), {
+    width,
+    height: THUMBNAIL_HEIGHT,
+    preferredWidth: width,
+    preferredStaffY: STAFF_Y,
+    padding: PADDING,
+  });
+  const layer = { items, x: 0, y: staffY, staffSpace: scale };
+  return { svg: renderSvg([layer], width, THUMBNAIL_HEIGHT, palette), measures };
+}
+
+function createExcerpt(
+  content: ChartContent,
+  { startMeasureIndex, measureCount }: ThumbnailOptions,
+): SystemContent {
+  const endMeasureIndex = startMeasureIndex + measureCount;
+  const staffMeasures = content.measureOrder
+    .slice(startMeasureIndex, endMeasureIndex)
+    .map((measureId, offset) => {
+      const measure = content.measures[measureId];
+      return createStaffMeasure(
+        measure,
+        startMeasureIndex + offset,
+        getMeasureTimeSig(content, measure),
+      );
+    });
+  return {
+    staffMeasures,
+    hairpins: listHairpinSpans(content).filter(
+      ({ start, end }) =>
+        end.measureIndex >= startMeasureIndex && start.measureIndex < endMeasureIndex,
+    ),
+    endings: [],
+    sectionLabel: undefined,
+    previousTimeSig: undefined,
+    nextTimeSig: undefined,
+    closingBarline: 'single',
+  };
+}
