@@ -1,3 +1,6 @@
+const path = require('node:path');
+
+const LUCIDE_CJS_DIRECTORY = path.dirname(require.resolve('lucide-react-native'));
 const PURE_MODULES = 'src/(api|chart|data|engraving|formats|playback|storage|sync)';
 const PURE_TEST_PATTERNS = [`<rootDir>/${PURE_MODULES}/`, '<rootDir>/test/'];
 /** Packages that publish untranspiled ES modules, in addition to those that jest-expo lists. */
@@ -24,7 +27,7 @@ function createPlatformProject(platform) {
     ),
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      '^lucide-react-native$': require.resolve('lucide-react-native'),
+      '^lucide-react-native/icons/(.*)$': path.join(LUCIDE_CJS_DIRECTORY, 'icons/$1'),
     },
     setupFiles: [
       ...preset.setupFiles,

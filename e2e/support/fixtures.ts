@@ -1,0 +1,25 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+/** Chromium logs every failed or 4xx request, which the offline and conflict tests cause. */
+const NETWORK_LOG = /^Failed to load resource/;
+
+/** Returns a list that collects the page's console errors and uncaught exceptions. */
+export function collectPageErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
+      errors.push(message.text());
+  });
+  return errors;
+}
+
+export const test = base.extend({
+  page: async ({ page }, runTest) => {
+    const errors = collectPageErrors(page);
+    await runTest(page);
+    expect(errors, 'console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createEmptyMeasure } from '@/src/chart/measures';
+import { parseNoteRows } from '@/src/chart/row-notation';
+import { EmptyState } from '@/src/components/controls';
+import { NotationThumbnail } from '@/src/components/staff/NotationThumbnail';
+
+const ROCK_BEAT = {
+  timeSig: '4/4' as const,
+  measureOrder: ['beat'],
+  measures: {
+    beat: {
+      ...createEmptyMeasure('beat', 8),
+      notes: parseNoteRows({ hhClosed: 'xxxx xxxx', snare: '--a- --a-', kick: 'x--- xx--' }),
+    },
+  },
+  hairpins: [],
+};
+
+export function LibraryEmptyState({ children }: PropsWithChildren): ReactElement {
+  return (
+    <EmptyState
+      title="No charts yet"
+      message={'Tap in a groove, hear it back\nand share it as a PDF.'}
+      illustration={
+        <View style={styles.illustration}>
+          <NotationThumbnail content={ROCK_BEAT} height={110} color="accent" />
+        </View>
+      }
+    >
+      {children}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { width: 300, maxWidth: '100%' },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import type { ChartContent } from '@/src/chart/model';
+import { renderThumbnail, THUMBNAIL_HEIGHT } from '@/src/engraving/thumbnail';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
+import { colors, radii, type ColorName } from '@/src/theme';
+
+import { NOTATION_PALETTE } from './notation-palette';
+
+interface NotationThumbnailProps {
+  content: Pick<ChartContent, 'timeSig' | 'measureOrder' | 'measures' | 'hairpins'>;
+  startMeasureIndex?: number;
+  measureCount?: number;
+  highlightedMeasureIndexes?: readonly number[];
+  height?: number;
+  color?: ColorName;
+}
+
+/** One system as wide as its parent. It is SVG because a list cannot afford a Skia canvas per row. */
+export function NotationThumbnail({
+  content,
+  startMeasureIndex = 0,
+  measureCount = 2,
+  highlightedMeasureIndexes,
+  height = 56,
+  color = 'staffInk',
+}: NotationThumbnailProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const staffSpace = height / THUMBNAIL_HEIGHT;
+  const thumbnail =
+    size &&
+    renderThumbnail(content, {
+      startMeasureIndex,
+      measureCount: Math.min(measureCount, content.measureOrder.length - startMeasureIndex),
+      width: size.width / staffSpace,
+      palette: NOTATION_PALETTE,
+    });
+
+  return (
+    <View aria-hidden onLayout={handleLayout} style={[styles.thumbnail, { height }]}>
+      {thumbnail?.measures
+        .filter(({ measureIndex }) => highlightedMeasureIndexes?.includes(measureIndex))
+        .map(({ measureIndex, left, right }) => (
+          <View
+            key={measureIndex}
+            style={[
+              styles.highlight,
+              { left: left * staffSpace, width: (right - left) * staffSpace },
+            ]}
+          />
+        ))}
+      {thumbnail && (
+        <SvgXml
+          xml={thumbnail.svg}
+          width={size.width}
+          height={height}
+          color={colors[color]}
+          style={styles.notation}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { alignSelf: 'stretch', pointerEvents: 'none' },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    borderRadius: radii.segment,
+    backgroundColor: colors.accentTint,
+  },
+  notation: { position: 'absolute' },
+});

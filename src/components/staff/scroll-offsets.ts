@@ -1,0 +1,35 @@
+export type PageDirection = 'previous' | 'next';
+
+/** A vertical extent in staff spaces. */
+interface Extent {
+  y: number;
+  height: number;
+}
+
+/** Scroll offsets are rounded to pixels, so extents compare with this tolerance. */
+const TOLERANCE = 0.5;
+
+/** Returns the offset nearest to the viewport's that shows `system`, or its bottom if it is too tall. */
+export function getRevealOffset(system: Extent, viewport: Extent): number {
+  return Math.max(Math.min(viewport.y, system.y), system.y + system.height - viewport.height);
+}
+
+/** Returns the offset of the adjacent page, which starts on a system and skips none. */
+export function getPageTurnOffset(
+  systems: readonly Extent[],
+  viewport: Extent,
+  direction: PageDirection,
+): number {
+  if (direction === 'next') {
+    const bottom = viewport.y + viewport.height;
+    const firstHidden = systems.find(
+      ({ y, height }) => y > viewport.y + TOLERANCE && y + height > bottom + TOLERANCE,
+    );
+    return firstHidden?.y ?? viewport.y;
+  }
+  const systemsAbove = systems.filter(({ y }) => y < viewport.y - TOLERANCE);
+  const first =
+    systemsAbove.find(({ y }) => y >= viewport.y - viewport.height - TOLERANCE) ??
+    systemsAbove.at(-1);
+  return first?.y ?? 0;
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onPress` instead of leaving the screen. */
+export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handleBackPress = useEffectEvent((): boolean => {
+    onPress();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, [isEnabled]);
+}

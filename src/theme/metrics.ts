@@ -1,0 +1,16 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { badge: 4, segment: 6, chip: 8, row: 10, card: 12, sheet: 20 } as const;
+
+export const sizes = {
+  touchTarget: 44,
+  header: 52,
+  icon: 22,
+  smallIcon: 18,
+  /** Sheets and single-column screens stay this narrow on tablets. */
+  maxContentWidth: 560,
+} as const;
+
+export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
+
+export const durationsMs = { fade: 150, sheet: 220 } as const;
