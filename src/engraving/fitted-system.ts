@@ -80,12 +80,12 @@ export function fitSystem(
 /** The slots of the measures behind a compact sign advance across it once in total. */
 function listRegions(measure: PositionedMeasure, scale: number): MeasureRegion[] {
   const { staffMeasure, grid } = measure.frame;
-  return (staffMeasure.hiddenMeasures ?? [staffMeasure.measure]).map((sourceMeasure, offset) => ({
+  return staffMeasure.measures.map((sourceMeasure, offset) => ({
     measureIndex: staffMeasure.measureIndex + offset,
     left: measure.left * scale,
     right: measure.right * scale,
     slotXs: getMeasureGrid(staffMeasure, sourceMeasure).slots.map(({ tick }) => {
-      const signTick = (offset * grid.durationTicks + tick) / staffMeasure.measureCount;
+      const signTick = (offset * grid.durationTicks + tick) / staffMeasure.measures.length;
       return (getTickX(measure, signTick) + HEAD_CENTER_X) * scale;
     }),
   }));

@@ -40,7 +40,7 @@ interface ReservedSystem extends ScreenSystem {
 /** Half the smallest distance between the marks of neighbouring systems. */
 const SYSTEM_PADDING = 1;
 /** The last system of a chart or section is justified when it fills this much of the width. */
-const MIN_JUSTIFIED_FILL = 0.6;
+const MIN_JUSTIFIED_FILL = 0.55;
 
 type DrawingInputs = Parameters<typeof fitSystem>;
 
@@ -59,7 +59,7 @@ export function layoutScreen(
       const { above, below } = estimateSystemExtents(score, range, width);
       const startMeasureIndex = score.staffMeasures[range.startIndex].measureIndex;
       const last = score.staffMeasures[range.endIndex - 1];
-      const measureCount = last.measureIndex + last.measureCount - startMeasureIndex;
+      const measureCount = last.measureIndex + last.measures.length - startMeasureIndex;
       const y = totalHeight;
       const height = above + below + 2 * SYSTEM_PADDING;
       totalHeight += height;

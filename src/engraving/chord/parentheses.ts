@@ -3,7 +3,7 @@ import { createGlyph, type DisplayItem } from '../display-list';
 import { GLYPHS } from '../generated/glyphs';
 import type { Notehead } from './noteheads';
 
-const HEAD_GAP = 0.02;
+const HEAD_GAP = 0.05;
 /** Makes a parenthesis no taller than a head, so that those of stacked ghosts do not overlap. */
 const STACKED_SCALE = 0.68;
 

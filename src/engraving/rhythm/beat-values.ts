@@ -132,17 +132,12 @@ function groupTuplet(
 ): BeatValue[] {
   if (values.length === 1) return values;
   const lastIndex = values.length - 1;
-  const startTick = values[0].tick;
-  return values.map((value, index) => ({
-    ...value,
-    tick: startTick + Math.round((value.tick - startTick) * TRIPLET_RATIO),
-    durationTicks: Math.round(value.durationTicks * TRIPLET_RATIO),
-    tuplet: {
-      noteCount,
-      unit,
-      isFirst: index === 0,
-      isLast: index === lastIndex,
-      hasBracket: true,
-    },
-  }));
+  let nextTick = values[0].tick;
+  return values.map((value, index) => {
+    const tick = nextTick;
+    nextTick += Math.round(value.durationTicks * TRIPLET_RATIO);
+    const position = { isFirst: index === 0, isLast: index === lastIndex };
+    const tuplet = { noteCount, unit, ...position, hasBracket: true };
+    return { ...value, tick, durationTicks: nextTick - tick, tuplet };
+  });
 }

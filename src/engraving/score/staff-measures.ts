@@ -3,14 +3,11 @@ import { getSlotGrid } from '@/src/chart/slot-grid';
 
 /** What stands between two barlines: one measure, or a compact sign for one or more. */
 export interface StaffMeasure {
-  /** The first measure that it stands for. */
+  /** Every measure that it stands for, from `measure` at `measureIndex` to `lastMeasure`. */
+  readonly measures: readonly Measure[];
   readonly measure: Measure;
-  /** The last measure that it stands for. */
   readonly lastMeasure: Measure;
-  /** Every measure behind a sign. Undefined when the notes are written out. */
-  readonly hiddenMeasures: readonly Measure[] | undefined;
   readonly measureIndex: number;
-  readonly measureCount: number;
   readonly timeSig: TimeSig;
   /** Undefined when the notes are written out. */
   readonly sign: 'measureRepeat' | 'multiMeasureRest' | undefined;
@@ -26,11 +23,10 @@ export function createStaffMeasure(
   timeSig: TimeSig,
 ): StaffMeasure {
   return {
+    measures: [measure],
     measure,
     lastMeasure: measure,
-    hiddenMeasures: undefined,
     measureIndex,
-    measureCount: 1,
     timeSig,
     sign: undefined,
     playCount: undefined,
@@ -68,13 +64,8 @@ function compactRun(run: readonly StaffMeasure[]): readonly StaffMeasure[] {
 }
 
 function createSign(sign: StaffMeasure['sign'], run: readonly StaffMeasure[]): StaffMeasure {
-  return {
-    ...run[0],
-    sign,
-    lastMeasure: run[run.length - 1].measure,
-    hiddenMeasures: run.map(({ measure }) => measure),
-    measureCount: run.length,
-  };
+  const measures = run.map(({ measure }) => measure);
+  return { ...run[0], sign, measures, lastMeasure: measures[measures.length - 1] };
 }
 
 function hasMarkBetween(previous: StaffMeasure, { measure, timeSig }: StaffMeasure): boolean {

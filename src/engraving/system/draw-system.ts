@@ -50,6 +50,11 @@ function drawMeasureContent({
 }: PositionedMeasure): MeasureDrawing {
   const { layout, staffMeasure } = frame;
   if (!layout.sign) return drawNotes(layout, columnXs);
-  const items = drawMeasureSign(layout.sign, staffMeasure.measureCount, contentLeft, contentRight);
+  const items = drawMeasureSign(
+    layout.sign,
+    staffMeasure.measures.length,
+    contentLeft,
+    contentRight,
+  );
   return { items, top: getUnionBounds(items).top };
 }

@@ -33,9 +33,9 @@ export function drawEndingBracket(
       createText('ending', ending.label, left + LABEL_INSET, LABEL_BASELINE),
     );
   }
-  const { measureIndex, measureCount } = last.frame.staffMeasure;
-  if (ending.isClosed && measureIndex + measureCount > ending.endIndex)
-    items.push(createHook(right));
+  const { staffMeasure } = last.frame;
+  const reachesEnd = staffMeasure.measureIndex + staffMeasure.measures.length > ending.endIndex;
+  if (ending.isClosed && reachesEnd) items.push(createHook(right));
   return items;
 }
 

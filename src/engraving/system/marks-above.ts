@@ -2,7 +2,7 @@ import type { Swing } from '@/src/chart/model';
 
 import type { DisplayItem } from '../display-list';
 import type { SystemContent } from '../score/score';
-import { createParagraph, createText, getLineHeight } from '../text';
+import { createParagraph, createText, estimateTextWidth, getLineHeight } from '../text';
 import { drawEndingBracket } from './ending-brackets';
 import type { Skyline } from './skyline';
 import { CLEF, SYMBOL_GAP } from './staff-symbols';
@@ -16,8 +16,12 @@ export interface MarkOptions {
   swing?: Swing;
 }
 
-/** Centres a one-digit measure number on its barline. */
-const MEASURE_NUMBER_OFFSET = -0.55;
+/** How far left of its barline a measure number can start and still clear the last stem. */
+const MAX_NUMBER_OVERHANG = 0.95;
+const NUMBER_INSET = 0.3;
+/** The least height above the staff of a text baseline, and of an ending's line. */
+const MIN_TEXT_RISE = 2.5;
+const MIN_ENDING_RISE = 4.5;
 export const CUE_GAP = 1;
 
 /** Stacks the text and brackets above the staff on `skyline`, from the notes outward. */
@@ -28,12 +32,8 @@ export function stackMarksAbove(
   marginX: number,
   { numberedMeasureCount, tempo, swing }: MarkOptions,
 ): void {
-  measures.slice(0, numberedMeasureCount).forEach(({ frame, left }, index) => {
-    const followsRepeat = index > 0 && content.staffMeasures[index - 1].lastMeasure.repeatEnd;
-    const x = index === 0 ? 0 : left + (followsRepeat ? 0.3 : MEASURE_NUMBER_OFFSET);
-    skyline.stackItems([
-      createText('measureNumber', String(frame.staffMeasure.measureIndex + 1), x, 0),
-    ]);
+  measures.slice(0, numberedMeasureCount).forEach((measure, index) => {
+    skyline.insertItem(drawMeasureNumber(measure, measures[index - 1]));
   });
   for (const { frame, columnXs, right } of measures) {
     const { lastMeasure, playCount } = frame.staffMeasure;
@@ -45,11 +45,28 @@ export function stackMarksAbove(
     if (playCount)
       skyline.stackItems([createText('playCount', `Play ${playCount}`, columnXs[0], 0)]);
   }
-  skyline.stackItems(content.endings.flatMap((ending) => drawEndingBracket(ending, measures)));
-  skyline.stackItems(drawCues(measures, marginX));
-  if (content.sectionLabel)
-    skyline.stackItems(createParagraph('section', content.sectionLabel, 0, marginX));
-  skyline.stackItems(drawTempoMark(CLEF.width + SYMBOL_GAP.width, tempo, swing));
+  skyline.stackItems(
+    content.endings.flatMap((ending) => drawEndingBracket(ending, measures)),
+    MIN_ENDING_RISE,
+  );
+  skyline.stackItems(drawCues(measures, marginX), MIN_TEXT_RISE);
+  if (content.sectionLabel) {
+    skyline.stackItems(createParagraph('section', content.sectionLabel, 0, marginX), MIN_TEXT_RISE);
+  }
+  skyline.stackItems(drawTempoMark(CLEF.width + SYMBOL_GAP.width, tempo, swing), MIN_TEXT_RISE);
+}
+
+/** A number is centred on its barline, or follows it where a repeat count ends there. */
+function drawMeasureNumber(
+  { frame, left }: PositionedMeasure,
+  previous: PositionedMeasure | undefined,
+): DisplayItem {
+  const text = String(frame.staffMeasure.measureIndex + 1);
+  if (!previous) return createText('measureNumber', text, 0, 0);
+  const offset = previous.frame.staffMeasure.lastMeasure.repeatEnd
+    ? NUMBER_INSET
+    : -Math.min(estimateTextWidth('measureNumber', text) / 2, MAX_NUMBER_OVERHANG);
+  return createText('measureNumber', text, left + offset, 0);
 }
 
 /** The last lines of all cues share the baseline y = 0. */

@@ -1,8 +1,8 @@
-import { getItemBounds, getUnionBounds } from '../bounds';
+import { getItemBounds, getUnionBounds, type Bounds } from '../bounds';
 import { translateItems, type DisplayItem } from '../display-list';
 
 export const MARK_CLEARANCE = 0.5;
-const SIDE_CLEARANCE = 0.2;
+const SIDE_CLEARANCE = 0.15;
 
 /** Items that lie between `left` and `right`, which lets a search skip all of them at once. */
 interface ItemGroup {
@@ -13,7 +13,7 @@ interface ItemGroup {
 
 /** The upper outline of a system, on which further marks are stacked. */
 export class Skyline {
-  /** The marks stacked so far, at their final positions. */
+  /** The marks added so far, at their final positions. */
   readonly marks: DisplayItem[] = [];
   top = 0;
   private readonly groups: ItemGroup[];
@@ -22,29 +22,40 @@ export class Skyline {
     this.groups = [...groups];
   }
 
-  /** Moves `items` up or down together, to the lowest position where each clears what is below it. */
-  stackItems(items: readonly DisplayItem[]): void {
-    if (items.length === 0) return;
-    const offsets = items.map((item) => {
-      const { left, right, bottom } = getItemBounds(item);
-      return this.findTop(left - SIDE_CLEARANCE, right + SIDE_CLEARANCE) - MARK_CLEARANCE - bottom;
+  /** Raises `items` together, by at least `minRise`, until each is above everything else. */
+  stackItems(items: readonly DisplayItem[], minRise = 0): void {
+    const rises = items.map(getItemBounds).map((bounds) => {
+      const top = Math.min(0, ...this.listObstacles(bounds).map((obstacle) => obstacle.top));
+      return bounds.bottom + MARK_CLEARANCE - top;
     });
-    const movedItems = translateItems(items, 0, Math.min(...offsets));
-    const { left, right, top } = getUnionBounds(movedItems);
-    this.groups.push({ left, right, items: movedItems });
-    this.marks.push(...movedItems);
+    if (items.length > 0) this.addMarks(items, Math.max(minRise, ...rises));
+  }
+
+  /** Raises `item` to the lowest gap above the staff that holds it, which may be under an accent. */
+  insertItem(item: DisplayItem): void {
+    const bounds = getItemBounds(item);
+    const gapHeight = bounds.bottom - bounds.top + MARK_CLEARANCE + SIDE_CLEARANCE;
+    let gapBottom = 0;
+    for (const obstacle of this.listObstacles(bounds).sort((a, b) => b.bottom - a.bottom)) {
+      if (obstacle.bottom > gapBottom - gapHeight) gapBottom = Math.min(gapBottom, obstacle.top);
+    }
+    this.addMarks([item], bounds.bottom + MARK_CLEARANCE - gapBottom);
+  }
+
+  private addMarks(items: readonly DisplayItem[], rise: number): void {
+    const raisedItems = translateItems(items, 0, -rise);
+    const { left, right, top } = getUnionBounds(raisedItems);
+    this.groups.push({ left, right, items: raisedItems });
+    this.marks.push(...raisedItems);
     this.top = Math.min(this.top, top);
   }
 
-  private findTop(left: number, right: number): number {
-    let top = 0;
-    for (const group of this.groups) {
-      if (group.right <= left || group.left >= right) continue;
-      for (const item of group.items) {
-        const bounds = getItemBounds(item);
-        if (bounds.top < top && bounds.right > left && bounds.left < right) top = bounds.top;
-      }
-    }
-    return top;
+  /** Returns the bounds of the items that overlap `bounds` horizontally. */
+  private listObstacles(bounds: Bounds): Bounds[] {
+    const overlapsBounds = ({ left, right }: Pick<Bounds, 'left' | 'right'>): boolean =>
+      right > bounds.left - SIDE_CLEARANCE && left < bounds.right + SIDE_CLEARANCE;
+    return this.groups
+      .filter(overlapsBounds)
+      .flatMap((group) => group.items.map(getItemBounds).filter(overlapsBounds));
   }
 }

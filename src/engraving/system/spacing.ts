@@ -1,5 +1,4 @@
 import { HEAD_WIDTH } from '../chord/noteheads';
-import { solveStretch } from '../stretch';
 import { CLEF } from './staff-symbols';
 import type { PositionedMeasure, SystemPlan } from './types';
 
@@ -47,4 +46,29 @@ function positionMeasures(plan: SystemPlan, stretch: number): PositionedMeasure[
     x += closing.width;
     return { frame, left, contentLeft, contentRight, right: x, columnXs };
   });
+}
+
+/**
+ * Returns the factor at which the gaps `max(minGaps[i], factor * naturalGaps[i])` sum to `length`,
+ * or 0 when `minGaps` alone fill it.
+ */
+function solveStretch(
+  naturalGaps: readonly number[],
+  minGaps: readonly number[],
+  length: number,
+): number {
+  // Each pass fixes the gaps that the previous factor put below their minimum.
+  let factor = Infinity;
+  for (;;) {
+    let flexibleLength = length;
+    let naturalLength = 0;
+    for (let index = 0; index < naturalGaps.length; index++) {
+      if (naturalGaps[index] * factor > minGaps[index]) naturalLength += naturalGaps[index];
+      else flexibleLength -= minGaps[index];
+    }
+    if (naturalLength === 0) return 0;
+    const nextFactor = flexibleLength / naturalLength;
+    if (nextFactor >= factor) return factor;
+    factor = nextFactor;
+  }
 }
