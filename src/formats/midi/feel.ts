@@ -1,5 +1,5 @@
 /** Finds the one feel that explains a whole performance: pulse, swing, offset and tightness. */
-import { MAX_SWING_PERCENT, type Swing } from '@/src/chart/model';
+import type { Swing } from '@/src/chart/model';
 import { TICKS_PER_WHOLE } from '@/src/chart/slot-grid';
 import { clamp, median, sumBy } from 'es-toolkit';
 import { listBeatGrids, quantizeBeat, type Beat, type Feel, type QuantizedBeat } from './quantize';
@@ -12,9 +12,9 @@ const SWUNG_PULSES: readonly Pulse[] = [
   { isTriplet: false, swing: { subdivision: 8, percent: 15 } },
 ];
 
-/** Less swing is heard as straight. Eighths that swing more are written as triplets. */
+/** Less swing is heard as straight. More is written out, as triplets or dotted notes. */
 const MIN_SWING_PERCENT = 10;
-const MAX_SWING_PERCENTS = { 8: 20, 16: MAX_SWING_PERCENT };
+const MAX_SWING_PERCENTS = { 8: 20, 16: 36 };
 const SWING_COST = 8;
 
 /** Just under a thirty-second, so that an offset never explains a written rhythm. */
@@ -22,8 +22,9 @@ const MAX_OFFSET_TICKS = 55;
 /** Each pulse is fitted from these offsets, because the fit finds only the nearest optimum. */
 const INITIAL_OFFSETS_TICKS = [0, -35, 35];
 const FIT_ITERATION_COUNT = 3;
-/** The fit reads at most this many beats, evenly spaced, so its time is bounded. */
+/** The fit reads a sample of evenly spaced beats, so its time is bounded. */
 const MAX_SAMPLE_BEAT_COUNT = 127;
+const MAX_SAMPLE_STROKES_PER_BEAT = 24;
 
 /** Typical values for a drummer who plays to a click. They dominate in a short performance. */
 const TYPICAL_OFFSET_SECONDS = 0.02;
@@ -77,7 +78,10 @@ export function findPlayedFeel(beats: readonly Beat[], ticksPerSecond: number): 
 
 function sampleBeats(beats: readonly Beat[]): Beat[] {
   const length = Math.min(beats.length, MAX_SAMPLE_BEAT_COUNT);
-  return Array.from({ length }, (_, index) => beats[Math.floor((index * beats.length) / length)]);
+  return Array.from({ length }, (_, index) => {
+    const beat = beats[Math.floor((index * beats.length) / length)];
+    return { ...beat, strokes: beat.strokes.slice(0, MAX_SAMPLE_STROKES_PER_BEAT) };
+  });
 }
 
 function sumBeatCosts(beats: readonly Beat[], feel: Feel): number {

@@ -70,6 +70,8 @@ const FINE_ONSET_COST = 1;
 const ORNAMENT_COST = 6;
 /** The further cost of a stroke that shares its slot with another on the same piece. */
 const COLLISION_COST = 3;
+/** A softer stroke is weaker evidence: it is often a rebound or crosstalk between pads. */
+const FULL_WEIGHT_VELOCITY = 50;
 /** Of the Student's t distribution of timing errors, whose heavy tails tolerate a stray stroke. */
 const DEGREES_OF_FREEDOM = 4;
 
@@ -105,7 +107,8 @@ function quantizeToGrid(beat: Beat, grid: BeatGrid, feel: Feel): QuantizedBeat {
       (lastSlots[stroke.piece] === slot ? COLLISION_COST : 0);
 
     const isOrnament = stroke.parent !== undefined && noteCost > ORNAMENT_COST;
-    cost += isOrnament ? ORNAMENT_COST : noteCost;
+    const weight = Math.min(1, stroke.velocity / FULL_WEIGHT_VELOCITY);
+    cost += weight * (isOrnament ? ORNAMENT_COST : noteCost);
     if (!isOrnament) lastSlots[stroke.piece] = slot;
     strokes.push({ stroke, beatTick, errorTicks, isOrnament });
   }

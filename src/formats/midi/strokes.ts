@@ -2,7 +2,7 @@ import { PIECES } from '@/src/chart/kit';
 import type { Articulation, Piece } from '@/src/chart/model';
 import type { WarningCollector } from '../import-warnings';
 import { DRUM_SOUNDS } from './drum-map';
-import type { TimedEvent } from './sequence';
+import type { TimedEvent } from './events';
 
 /** Two hits on one piece within this time are heard as one ornamented note. */
 const ORNAMENT_WINDOW_SECONDS = 0.05;
