@@ -1,8 +1,10 @@
-import { createEmptyMeasure } from '@/src/chart/measures';
+import { keyBy, omit } from 'es-toolkit';
+
+import { listHairpinSpans } from '@/src/chart/hairpin-spans';
+import { PIECE_ORDER } from '@/src/chart/kit';
+import { createEmptyMeasure, listMeasures } from '@/src/chart/measures';
 import type { ChartContent, CreateId, Hairpin, HairpinType, Measure } from '@/src/chart/model';
 import { parseNoteRows, parseStickingRow, type NoteRows } from '@/src/chart/row-notation';
-import { PIECE_ORDER } from '@/src/chart/kit';
-import { omit } from 'es-toolkit';
 
 /** Note rows and measure fields side by side: `{ snare: '----a--g', repeatEnd: true }`. */
 export type MeasureSpec = NoteRows &
@@ -48,6 +50,23 @@ export function buildHairpin(
     endMeasureId,
     endSlot,
   };
+}
+
+/** Describes each hairpin by type, measure numbers and slots, such as "cresc 1:0-2:15". */
+export function listHairpinTexts(content: ChartContent): string[] {
+  return listHairpinSpans(content).map(({ hairpin, start, end }) => {
+    const anchors = [start, end].map(({ measureIndex, slot }) => `${measureIndex + 1}:${slot}`);
+    return `${hairpin.type} ${anchors.join('-')}`;
+  });
+}
+
+/** Returns `content.measures` with the ids that `buildChart` gives to measures in that order. */
+export function renumberMeasures(content: ChartContent): ChartContent['measures'] {
+  const measures = listMeasures(content).map((measure, index) => ({
+    ...measure,
+    id: `m${index + 1}`,
+  }));
+  return keyBy(measures, (measure) => measure.id);
 }
 
 /** Returns a deterministic generator of valid UUIDs. Different `namespace` values never collide. */

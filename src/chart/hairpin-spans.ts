@@ -36,6 +36,11 @@ export function getRangeSpan(content: ChartContent, range: MeasureRange): SlotSp
   };
 }
 
+/** Returns the measures that `span` touches. */
+export function getSpanRange({ start, end }: SlotSpan): MeasureRange {
+  return { startIndex: start.measureIndex, endIndex: end.measureIndex };
+}
+
 /** Sorted by start. An anchor whose measure is not in `measureOrder` has `measureIndex` -1. */
 export function listHairpinSpans(content: ChartContent): HairpinSpan[] {
   if (content.hairpins.length === 0) return [];

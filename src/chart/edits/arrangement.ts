@@ -27,11 +27,7 @@ export function insertEmptyMeasures(
   const ids = Array.from({ length: count }, () => createId());
   const ending = findEnclosingEnding(content, atIndex);
   return produce(content, (draft) => {
-    draft.measureOrder = [
-      ...measureOrder.slice(0, atIndex),
-      ...ids,
-      ...measureOrder.slice(atIndex),
-    ];
+    draft.measureOrder = measureOrder.toSpliced(atIndex, 0, ...ids);
     for (const id of ids) {
       draft.measures[id] = {
         ...createEmptyMeasure(id, defaultSubdivision),

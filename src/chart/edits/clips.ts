@@ -1,5 +1,6 @@
 import { omit, uniqBy } from 'es-toolkit';
 
+import { isInEnding } from '../endings';
 import { listHairpinSpans, type SlotSpan } from '../hairpin-spans';
 import { createRangeOfLength, isInRange, type MeasureRange } from '../measure-range';
 import { listRangeMeasures } from '../measures';
@@ -85,12 +86,10 @@ function getMarks(
 ): MeasureChanges {
   const startsRepeat = repeats.some((repeat) => repeat.startIndex === measureIndex);
   const endsRepeat = repeats.some((repeat) => repeat.endIndex === measureIndex);
-  const hasMeasureInEnding = ({ firstEnding, secondEnding }: Repeat): boolean =>
-    [firstEnding, secondEnding].some((range) => range && isInRange(range, measureIndex));
   return {
     ...(startsRepeat && { repeatStart: true }),
     ...(endsRepeat && { repeatEnd: true, repeatCount }),
-    ...(ending && repeats.some(hasMeasureInEnding) && { ending }),
+    ...(ending && isInEnding(repeats, measureIndex) && { ending }),
     ...(section && { section }),
     ...(cue && { cue }),
   };

@@ -10,17 +10,16 @@ import { updateMeasure } from './update';
 export const OPENING_SECTION_NAME = 'Opening';
 
 /**
- * Inserts a copy of a section, with its name, repeats, endings, cues and hairpins, so that the copy
- * starts at measure `atIndex`. Does nothing when the chart would exceed the measure limit.
+ * Inserts a copy of a section directly after it, with its name, repeats, endings, cues and
+ * hairpins. Does nothing when the chart would exceed the measure limit.
  */
 export function duplicateSection(
   content: ChartContent,
   sectionIndex: number,
-  atIndex: number,
   createId: CreateId,
 ): ChartContent {
   const { range } = listSections(content)[sectionIndex];
-  return insertClip(content, atIndex, createClip(content, range), createId);
+  return insertClip(content, range.endIndex + 1, createClip(content, range), createId);
 }
 
 /** Both indexes are into `listSections`. Does nothing when `toIndex` is outside that list. */
@@ -34,8 +33,8 @@ export function moveSection(
   const isOpeningMoved = fromIndex === 0 || toIndex === 0;
   const prepared = isOpeningMoved ? markOpening(content, sections[0]) : content;
 
-  sections.splice(toIndex, 0, ...sections.splice(fromIndex, 1));
-  const measureOrder = sections.flatMap(({ range }) =>
+  const moved = sections.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, sections[fromIndex]);
+  const measureOrder = moved.flatMap(({ range }) =>
     content.measureOrder.slice(range.startIndex, range.endIndex + 1),
   );
   return reorderMeasures(prepared, measureOrder);
