@@ -15,8 +15,9 @@ import {
   type EditorStore,
 } from '@/src/chart/editor-store';
 import type { MeasureRange } from '@/src/chart/measure-range';
-import type { ChartContent } from '@/src/chart/model';
-import { describeRemovedHairpins } from '@/src/components/arrange/messages';
+import { getMeasureAt } from '@/src/chart/measures';
+import type { ChartContent, Measure } from '@/src/chart/model';
+import { describeHairpins } from '@/src/components/arrange/messages';
 import { useToast } from '@/src/components/controls';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
 
@@ -42,7 +43,7 @@ export function EditorProvider({
       chartId,
       content: initialContent,
       onContentChange: (content) => repository.saveContent(chartId, content),
-      onHairpinsRemoved: (spans) => showToast(describeRemovedHairpins(spans)),
+      onHairpinsRemoved: (spans) => showToast(`Removed ${describeHairpins(spans)}.`),
     }),
   );
 
@@ -69,6 +70,10 @@ export function useEditor<Selection>(selector: (state: EditorState) => Selection
 
 export function useSelectedRange(): MeasureRange {
   return useEditor(useShallow(getSelectedRange));
+}
+
+export function selectSelectedMeasure(state: EditorState): Measure {
+  return getMeasureAt(state.content, state.selectedMeasureIndex);
 }
 
 export function selectCanUndo(state: EditorState): boolean {

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText, useToast } from '@/src/components/controls';
+import { colors, opacities, radii, sizes, spacing } from '@/src/theme';
+
+export interface TileAction {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  isDestructive?: boolean;
+  /** Disables the tile; a tap on it shows this text. */
+  disabledReason?: string;
+}
+
+interface ActionTilesProps {
+  actions: readonly TileAction[];
+  /** Puts each icon beside its label instead of above it. */
+  isCompact?: boolean;
+}
+
+/** One row of equally wide buttons. */
+export function ActionTiles({ actions, isCompact = false }: ActionTilesProps): ReactElement {
+  const showToast = useToast();
+  return (
+    <View style={styles.row}>
+      {actions.map(({ label, icon: Icon, onPress, isDestructive, disabledReason }) => (
+        <Pressable
+          key={label}
+          role="button"
+          aria-label={label}
+          aria-disabled={disabledReason !== undefined}
+          accessibilityHint={disabledReason}
+          onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
+          style={({ pressed }) => [
+            styles.tile,
+            isCompact && styles.compact,
+            pressed && styles.pressed,
+            disabledReason !== undefined && styles.disabled,
+          ]}
+        >
+          <Icon
+            size={isCompact ? sizes.smallIcon : sizes.icon}
+            color={isDestructive ? colors.error : colors.accent}
+            strokeWidth={1.75}
+          />
+          <AppText variant="description" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </AppText>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    flex: 1,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  compact: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  pressed: { backgroundColor: colors.cardRaised },
+  disabled: { opacity: opacities.disabled },
+});

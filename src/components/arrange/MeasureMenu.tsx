@@ -1,0 +1,91 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { formatRange } from '@/src/chart/measure-range';
+import { Banner, Section, Sheet, SheetBody } from '@/src/components/controls';
+import { useSelectedRange } from '@/src/context/editor-context';
+import { spacing } from '@/src/theme';
+
+import { ActionTiles } from './ActionTiles';
+import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
+import { DetailsCard } from './DetailsCard';
+import { DynamicsCard } from './DynamicsCard';
+import { EditSheetHeader } from './EditSheetHeader';
+import { RepeatCard } from './RepeatCard';
+import { SectionChips } from './SectionChips';
+import { useMeasureActions } from './useMeasureActions';
+
+/** The menu leaves this much of the window to the staff, unless it would be under `MIN_HEIGHT`. */
+const STAFF_CLEARANCE = 220;
+const MIN_HEIGHT = 520;
+
+interface MeasureMenuProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function MeasureMenu({ isOpen, onClose }: MeasureMenuProps): ReactElement {
+  const [request, setRequest] = useState<SheetRequest | null>(null);
+
+  function openSheet(newRequest: SheetRequest): void {
+    onClose();
+    setRequest(newRequest);
+  }
+
+  return (
+    <>
+      <Sheet isOpen={isOpen} onClose={onClose}>
+        <MenuContent onOpenSheet={openSheet} onClose={onClose} />
+      </Sheet>
+      <ArrangeSheets request={request} onClose={() => setRequest(null)} />
+    </>
+  );
+}
+
+interface MenuContentProps {
+  onOpenSheet: (request: SheetRequest) => void;
+  onClose: () => void;
+}
+
+function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
+  const range = useSelectedRange();
+  const actions = useMeasureActions(onClose);
+  const maxHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height - STAFF_CLEARANCE);
+  const limitMessage = actions.insert.disabledReason;
+  const reorder = {
+    label: 'Reorder',
+    icon: ArrowUpDown,
+    onPress: () => onOpenSheet({ name: 'reorder' }),
+  };
+
+  return (
+    <View style={[styles.menu, { maxHeight }]}>
+      <EditSheetHeader title={formatRange(range)} onClose={onClose} />
+      <SheetBody>
+        <Section label="Section">
+          <SectionChips onNamed={onClose} />
+        </Section>
+        <View style={styles.tiles}>
+          <ActionTiles actions={[actions.duplicate, actions.insert, reorder, actions.delete]} />
+          <ActionTiles actions={[actions.copy, actions.paste]} isCompact />
+          {limitMessage && <Banner tone="info" message={limitMessage} />}
+        </View>
+        <Section label="Repeat">
+          <RepeatCard />
+        </Section>
+        <Section label="Dynamics">
+          <DynamicsCard onOpenDraft={(draft) => onOpenSheet({ name: 'hairpin', draft })} />
+        </Section>
+        <Section label="This measure">
+          <DetailsCard onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })} />
+        </Section>
+      </SheetBody>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flexShrink: 1 },
+  tiles: { gap: spacing.sm },
+});

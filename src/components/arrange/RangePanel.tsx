@@ -1,0 +1,101 @@
+import { capitalize } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import Metronome from 'lucide-react-native/icons/metronome';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { getRangeSpan } from '@/src/chart/hairpin-spans';
+import { formatRange } from '@/src/chart/measure-range';
+import { AppText, SheetAction, SheetHeader } from '@/src/components/controls';
+import { selectIsSelectingRange, useEditor, useSelectedRange } from '@/src/context/editor-context';
+import { useBackButton } from '@/src/hooks/useBackButton';
+import { colors, sizes, spacing } from '@/src/theme';
+
+import { ActionTiles, type TileAction } from './ActionTiles';
+import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
+import { HAIRPIN_ICONS, HAIRPIN_TYPES } from './hairpin-drafts';
+import { HAIRPIN_NAMES } from './messages';
+import { RangeSteppers } from './RangeSteppers';
+import { useMeasureActions } from './useMeasureActions';
+
+/** Covers its parent while a range of measures is being selected. */
+export function RangePanel(): ReactElement {
+  const isSelectingRange = useEditor(selectIsSelectingRange);
+  const endRangeSelection = useEditor((state) => state.endRangeSelection);
+  const [request, setRequest] = useState<SheetRequest | null>(null);
+
+  function closeSheet(): void {
+    setRequest(null);
+    endRangeSelection();
+  }
+
+  return (
+    <>
+      {isSelectingRange && <RangeControls onOpenSheet={setRequest} onDone={endRangeSelection} />}
+      <ArrangeSheets request={request} onClose={closeSheet} />
+    </>
+  );
+}
+
+interface RangeControlsProps {
+  onOpenSheet: (request: SheetRequest) => void;
+  onDone: () => void;
+}
+
+function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElement {
+  const content = useEditor((state) => state.content);
+  const range = useSelectedRange();
+  const actions = useMeasureActions(onDone);
+  useBackButton(useIsFocused(), onDone);
+
+  const repeat = { label: 'Repeat', icon: Repeat, onPress: () => onOpenSheet({ name: 'repeat' }) };
+  const timeSig = {
+    label: 'Time signature',
+    icon: Metronome,
+    onPress: () => onOpenSheet({ name: 'timeSig' }),
+  };
+  const hairpins = HAIRPIN_TYPES.map((type): TileAction => ({
+    label: capitalize(HAIRPIN_NAMES[type]),
+    icon: HAIRPIN_ICONS[type],
+    onPress: () =>
+      onOpenSheet({ name: 'hairpin', draft: { type, span: getRangeSpan(content, range) } }),
+  }));
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.header}>
+        <SheetHeader
+          title={formatRange(range)}
+          leading={
+            <SheetAction label="Sections" onPress={() => onOpenSheet({ name: 'sections' })} />
+          }
+          trailing={<SheetAction label="Done" isPrimary onPress={onDone} />}
+        />
+      </View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        <RangeSteppers />
+        <AppText variant="description" color="textSecondary" style={styles.hint}>
+          Tap a measure on the staff to select up to it.
+        </AppText>
+        <ActionTiles actions={[actions.copy, actions.pasteOver, actions.duplicate]} />
+        <ActionTiles actions={[repeat, ...hairpins]} />
+        <ActionTiles actions={[timeSig, actions.clear, actions.delete]} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { position: 'absolute', inset: 0, backgroundColor: colors.sheet },
+  header: { paddingTop: spacing.xs, backgroundColor: colors.card },
+  body: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  hint: { textAlign: 'center' },
+});
