@@ -61,6 +61,17 @@ export function findSlotAtTick(grid: SlotGrid, tick: number): number | undefined
   return slot === -1 ? undefined : slot;
 }
 
+/** Returns the ticks from the start of the beamed group that contains `tick`. */
+export function getOffsetInGroup(timeSig: TimeSig, tick: number): number {
+  let offsetTicks = tick;
+  for (const eighthCount of TIME_SIGS[timeSig].groupEighths) {
+    const groupTicks = eighthCount * TICKS_PER_EIGHTH;
+    if (offsetTicks < groupTicks) break;
+    offsetTicks -= groupTicks;
+  }
+  return offsetTicks;
+}
+
 function buildSlotGrid(
   timeSig: TimeSig,
   subdivision: Subdivision,

@@ -1,6 +1,6 @@
 import { findNote, getMeasureAt } from '../measures';
-import type { ChartContent, Piece, Subdivision, TimeSig } from '../model';
-import { getMeasureGrid, TICKS_PER_EIGHTH, type SlotGrid } from '../slot-grid';
+import type { ChartContent, Piece, Subdivision } from '../model';
+import { getMeasureGrid, getOffsetInGroup, type SlotGrid } from '../slot-grid';
 import { getMeasureTimeSig, TIME_SIGS } from '../time-signatures';
 import { setSubdivision } from './grid';
 import { addNote } from './notes';
@@ -67,14 +67,4 @@ function listFillSlots(grid: SlotGrid, fill: RowFill): number[] {
     const offsets = isTriplet ? tripletOffsets : straightOffsets;
     return offsets.includes(getOffsetInGroup(grid.timeSig, tick)) ? [slot] : [];
   });
-}
-
-function getOffsetInGroup(timeSig: TimeSig, tick: number): number {
-  let offsetTicks = tick;
-  for (const eighthCount of TIME_SIGS[timeSig].groupEighths) {
-    const groupTicks = eighthCount * TICKS_PER_EIGHTH;
-    if (offsetTicks < groupTicks) break;
-    offsetTicks -= groupTicks;
-  }
-  return offsetTicks;
 }
