@@ -1,9 +1,9 @@
-import { MAX_MEASURE_COUNT, type CreateId, type TimeSig } from '@/src/chart/model';
+import { MAX_MEASURE_COUNT, type CreateId } from '@/src/chart/model';
 import { getBeatTicks, TICKS_PER_QUARTER } from '@/src/chart/slot-grid';
-import { countBy } from 'es-toolkit';
 import { buildImportResult, type MeasureDraft } from '../import-chart';
 import { assertInputSize, assertMeasureCount } from '../import-limits';
 import type { TimedNote } from '../import-measure';
+import { findMostFrequent } from '../import-meter';
 import { ImportError, type ImportResult } from '../import-result';
 import { createWarningCollector } from '../import-warnings';
 import { listMeasureFrames, type MeasureFrame } from './meter';
@@ -38,7 +38,7 @@ export function importMidi(bytes: Uint8Array, createId: CreateId): ImportResult 
   const transcription = transcribeStrokes(strokes, allFrames, ticksPerSecond, warnings);
   const frames = allFrames.slice(0, countMeasures(allFrames, transcription, sequence.endTick));
   for (const { warning } of frames) if (warning) warnings.addMessage(warning);
-  const timeSig = findMainTimeSig(frames);
+  const timeSig = findMostFrequent(frames.map((frame) => frame.timeSig));
   return buildImportResult(
     {
       title: sequence.title,
@@ -62,13 +62,6 @@ function countMeasures(
     .slice(0, MAX_MEASURE_COUNT)
     .findIndex(({ endTick }) => endTick === trackEndTick);
   return 1 + notes.reduce((index, note) => Math.max(index, note.measureIndex), trackEndIndex);
-}
-
-/** Returns the most frequent time signature. The earliest wins a tie. */
-function findMainTimeSig(frames: readonly MeasureFrame[]): TimeSig {
-  const timeSigs = frames.map(({ timeSig }) => timeSig);
-  const counts = countBy(timeSigs, (timeSig) => timeSig);
-  return timeSigs.reduce((main, timeSig) => (counts[timeSig] > counts[main] ? timeSig : main));
 }
 
 function listMeasureDrafts(

@@ -1,6 +1,13 @@
 import { MAX_MEASURE_COUNT, type TimeSig } from '@/src/chart/model';
-import { getMeasureTicks, TICKS_PER_EIGHTH, TICKS_PER_WHOLE } from '@/src/chart/slot-grid';
-import { TIME_SIGS } from '@/src/chart/time-signatures';
+import { getMeasureTicks } from '@/src/chart/slot-grid';
+import { uniq } from 'es-toolkit';
+import {
+  formatMeter,
+  getMeterTicks,
+  isTimeSig,
+  listCoveringTimeSigs,
+  type Meter,
+} from '../import-meter';
 import type { TimedEvent } from './events';
 
 export interface MeasureFrame {
@@ -12,27 +19,7 @@ export interface MeasureFrame {
   warning?: string;
 }
 
-interface Meter {
-  tick: number;
-  event: { numerator: number; denominator: number };
-}
-
-const INITIAL_METER: Meter = { tick: 0, event: { numerator: 4, denominator: 4 } };
-
-/** The time signature for a length in eighth notes. Longer measures are split after each 4/4. */
-const TIME_SIG_BY_EIGHTH_COUNT: Readonly<Partial<Record<number, TimeSig>>> = {
-  1: '1/4',
-  2: '1/4',
-  3: '3/8',
-  4: '2/4',
-  5: '5/8',
-  6: '3/4',
-  7: '7/8',
-  8: '4/4',
-  9: '9/8',
-  10: '5/4',
-  12: '6/4',
-};
+const INITIAL_METER = { tick: 0, beatCount: 4, beatUnit: 4 };
 
 /**
  * Divides the file's timeline into measures with time signatures that a chart supports. It lists
@@ -41,7 +28,10 @@ const TIME_SIG_BY_EIGHTH_COUNT: Readonly<Partial<Record<number, TimeSig>>> = {
 export function listMeasureFrames(
   timeSignatures: readonly TimedEvent<'timeSignature'>[],
 ): MeasureFrame[] {
-  const meters = [INITIAL_METER, ...timeSignatures.filter((meter) => getMeterTicks(meter) >= 1)];
+  const fileMeters = timeSignatures
+    .map(({ tick, event }) => ({ tick, beatCount: event.numerator, beatUnit: event.denominator }))
+    .filter((meter) => getMeterTicks(meter) >= 1);
+  const meters = [INITIAL_METER, ...fileMeters];
   const frames: MeasureFrame[] = [];
   meters.forEach((meter, index) => {
     const meterEndTick = meters.at(index + 1)?.tick ?? Infinity;
@@ -55,32 +45,19 @@ export function listMeasureFrames(
   return frames;
 }
 
-function getMeterTicks({ event }: Meter): number {
-  return Math.round((event.numerator * TICKS_PER_WHOLE) / event.denominator);
-}
-
-function isTimeSig(name: string): name is TimeSig {
-  return name in TIME_SIGS;
-}
-
-function splitMeasure({ event }: Meter, startTick: number, endTick: number): MeasureFrame[] {
-  const name = `${event.numerator}/${event.denominator}`;
+function splitMeasure(meter: Meter, startTick: number, endTick: number): MeasureFrame[] {
+  const name = formatMeter(meter);
   if (isTimeSig(name) && getMeasureTicks(name) === endTick - startTick) {
     return [{ timeSig: name, startTick, endTick }];
   }
 
-  const frames: MeasureFrame[] = [];
-  let tick = startTick;
-  while (tick < endTick) {
-    const eighthCount = Math.ceil((endTick - tick) / TICKS_PER_EIGHTH);
-    const timeSig = TIME_SIG_BY_EIGHTH_COUNT[eighthCount] ?? '4/4';
-    const frameEndTick = Math.min(tick + getMeasureTicks(timeSig), endTick);
-    frames.push({ timeSig, startTick: tick, endTick: frameEndTick });
-    tick = frameEndTick;
-  }
-
+  const timeSigs = listCoveringTimeSigs(endTick - startTick);
   const subject = isTimeSig(name) ? `An incomplete ${name} measure` : `The time signature ${name}`;
-  const timeSigs = new Set(frames.map(({ timeSig }) => timeSig));
-  const warning = `${subject} was written as ${[...timeSigs].join(' and ')}.`;
-  return frames.map((frame) => ({ ...frame, warning }));
+  const warning = `${subject} was written as ${uniq(timeSigs).join(' and ')}.`;
+  let frameEndTick = startTick;
+  return timeSigs.map((timeSig) => {
+    const frameStartTick = frameEndTick;
+    frameEndTick = Math.min(frameStartTick + getMeasureTicks(timeSig), endTick);
+    return { timeSig, startTick: frameStartTick, endTick: frameEndTick, warning };
+  });
 }
