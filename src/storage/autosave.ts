@@ -2,7 +2,7 @@ import type { CancelTimer, Clock } from './clock';
 import { StorageError, type SaveFailure } from './storage-error';
 
 /** Leaves half of the 500 ms save deadline for a late timer and the write itself. */
-export const SAVE_DELAY_MS = 250;
+const SAVE_DELAY_MS = 250;
 export const RETRY_DELAY_MS = 2000;
 
 export interface Autosave {

@@ -67,8 +67,9 @@ export function getSyncBadge(summary: ChartSummary, userId: string | undefined):
   return summary.ownerId === userId ? summary.syncState : 'local';
 }
 
+/** Upper case, because the lower case of a Greek sigma depends on its position in the word. */
 function getSearchKey(text: string): string {
-  return deburr(text.normalize('NFD')).toLowerCase();
+  return deburr(text.normalize('NFD')).toUpperCase();
 }
 
 function createPreview(content: ChartContent): ChartContent {

@@ -88,8 +88,8 @@ export function createRecordStore(fileStore: FileStore, clock: Clock): RecordSto
     else file.delete();
     unsavedChanges.delete(id);
 
-    const entry = index.getEntry(id);
-    if (entry) index.setEntry(id, { ...entry, fingerprint: getChartFingerprint(fileStore, id) });
+    const entry = change.record && index.getEntry(id);
+    index.setEntry(id, entry && { ...entry, fingerprint: getChartFingerprint(fileStore, id) });
   }
 
   function summarizeChange(id: string, change: UnsavedChange): void {

@@ -18,9 +18,9 @@ import { pushCharts } from './push';
 import { createSessionManager, type SessionManager } from './session-manager';
 import { createSyncScheduler } from './sync-scheduler';
 
-export const EDIT_DEBOUNCE_MS = 5000;
+const EDIT_DEBOUNCE_MS = 5000;
 /** A connection is often not usable at the moment that the system reports it. */
-export const RECONNECTION_DEBOUNCE_MS = 1000;
+const RECONNECTION_DEBOUNCE_MS = 1000;
 
 export interface SyncService extends Omit<SessionManager, 'getClient'> {
   store: AccountStore;

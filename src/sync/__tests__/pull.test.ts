@@ -1,0 +1,203 @@
+import { getChartPath } from '@/src/storage/chart-files';
+import { buildChart } from '@/test/chart-builders';
+import { readRecord, seedChart } from '@/test/chart-records';
+import { createFakeServer } from '@/test/fake-server';
+import {
+  createChart,
+  createSyncedScenario,
+  editAndSync,
+  editChart,
+  EMAIL,
+  listRequests,
+  listRows,
+  OTHER_EMAIL,
+  resumeExchanges,
+  signIn,
+  syncWithFault,
+} from '@/test/sync-scenarios';
+import { flushPromises, getAccountState, listRecords } from '@/test/test-device';
+
+import { ACCOUNT_PATH } from '../account-store';
+
+describe('a pulled chart', () => {
+  test('is ignored when it is no newer than the local version', async () => {
+    const { phone, id } = await createSyncedScenario();
+    phone.service.signOut();
+    editChart(phone, id, 'Edited');
+    await signIn(phone);
+    expect(listRows(phone)).toEqual(['Edited: synced']);
+  });
+
+  test('replaces an unchanged chart, also in an open Editor', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    const listener = jest.fn();
+    phone.repository.subscribeToChart(id, listener);
+    await editAndSync(tablet, id, 'Newer');
+    await phone.service.syncNow();
+    expect(listRows(phone)).toEqual(['Newer: synced']);
+    expect(listener.mock.calls).toMatchObject([[{ title: 'Newer' }]]);
+  });
+
+  test('conflicts with an edit that is not saved yet', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    await editAndSync(tablet, id, 'Theirs');
+    await syncWithFault(phone, 'GET', 'stalledResponse');
+    editChart(phone, id, 'Mine');
+    await resumeExchanges(phone);
+    expect(listRows(phone)).toEqual(['Mine: conflict']);
+  });
+
+  test('with equal content neither conflicts nor disturbs an open Editor', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    const listener = jest.fn();
+    phone.repository.subscribeToChart(id, listener);
+    await editAndSync(tablet, id, 'Same');
+    await editAndSync(phone, id, 'Same');
+    expect(listRecords(phone)).toMatchObject([{ version: 2, syncState: 'synced' }]);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('that is a tombstone removes an unchanged chart', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    tablet.repository.deleteChart(id);
+    await tablet.service.syncNow();
+    await phone.service.syncNow();
+    expect(readRecord(phone.fileStore, id)).toBeUndefined();
+  });
+
+  test('that was deleted here returns with a notice', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    await editAndSync(tablet, id, 'Edited');
+    phone.repository.deleteChart(id);
+    await phone.service.syncNow();
+    expect(listRows(phone)).toEqual(['Edited: synced']);
+    expect(getAccountState(phone).restoredCharts).toEqual([{ id, title: 'Edited' }]);
+
+    phone.service.dismissRestoredChart(id);
+    expect(getAccountState(phone).restoredCharts).toEqual([]);
+  });
+
+  test('never overwrites an unreadable file', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    phone.fileStore.writeFile(getChartPath(id), 'corrupt');
+    await editAndSync(tablet, id, 'Newer');
+    await phone.restart();
+    expect(phone.fileStore.readFile(getChartPath(id))).toBe('corrupt');
+  });
+
+  test('moves a different local chart with the same id to a new id', async () => {
+    const { phone, id } = await createSyncedScenario();
+    phone.service.signOut();
+    seedChart(phone.fileStore, buildChart([{}], { title: 'Guest' }), { id });
+    await phone.restart();
+    await signIn(phone);
+    expect(listRows(phone)).toEqual(['Guest: local', 'Original: synced']);
+  });
+});
+
+describe.each([
+  ['newerFormat', { formatVersion: 2 }],
+  ['invalid', { content: buildChart([{ kick: 'r' }]) }],
+])('a server version with the cause %s', (cause, overrides) => {
+  async function createUnreadableScenario() {
+    const scenario = await createSyncedScenario();
+    const [chart] = scenario.server.listCharts(EMAIL);
+    scenario.server.storeChart(EMAIL, { ...chart, version: 2, ...overrides } as typeof chart);
+    return { ...scenario, chart };
+  }
+
+  test('marks only its chart', async () => {
+    const { phone, tablet, id } = await createUnreadableScenario();
+    createChart(tablet, 'Other');
+    await tablet.service.syncNow();
+    await phone.service.syncNow();
+    expect(readRecord(phone.fileStore, id)).toMatchObject({ syncError: cause, version: 1 });
+    expect(listRows(phone)).toContain('Other: synced');
+  });
+
+  test('is not overwritten by a local edit', async () => {
+    const { server, phone, id } = await createUnreadableScenario();
+    await editAndSync(phone, id, 'Edited');
+    expect(server.listCharts(EMAIL)).toMatchObject([{ version: 2, ...overrides }]);
+    expect(listRows(phone)).toEqual(['Edited: pending']);
+  });
+
+  test('is not overwritten by a local deletion', async () => {
+    const { server, phone, id } = await createUnreadableScenario();
+    await phone.service.syncNow();
+    phone.repository.deleteChart(id);
+    await phone.service.syncNow();
+    expect(server.listCharts(EMAIL)).toMatchObject([{ version: 2, ...overrides }]);
+  });
+
+  test('is listed without a local copy until a readable version arrives', async () => {
+    const { server, phone, id, chart } = await createUnreadableScenario();
+    phone.repository.deleteChart(id);
+    await phone.service.syncNow();
+    await phone.restart();
+    expect(getAccountState(phone).unreadableCharts).toEqual([{ id, cause }]);
+
+    server.storeChart(EMAIL, { ...chart, version: 3 });
+    await phone.service.syncNow();
+    expect(getAccountState(phone).unreadableCharts).toEqual([]);
+  });
+});
+
+describe('the cursor', () => {
+  test('pulls every page before the first push', async () => {
+    const { phone, tablet, id } = await createSyncedScenario(createFakeServer({ pageSize: 2 }));
+    ['A', 'B', 'C', 'D'].forEach((title) => createChart(tablet, title));
+    await tablet.service.syncNow();
+    await editAndSync(phone, id, 'Edited');
+    expect(listRequests(phone)).toEqual([...Array(3).fill('GET /charts'), `PUT /charts/${id}`]);
+    expect(listRows(phone)).toHaveLength(5);
+  });
+
+  test('is saved only after its page is on disk', async () => {
+    const { phone, tablet, id } = await createSyncedScenario();
+    await editAndSync(tablet, id, 'Newer');
+    phone.fileStore.setFault((operation, path) => operation === 'write' && path.includes(id));
+    await phone.service.syncNow();
+    await phone.service.syncNow();
+    expect(getAccountState(phone).syncFailure).toBe('storage');
+
+    phone.fileStore.setFault(undefined);
+    await phone.restart();
+    expect(listRows(phone)).toEqual(['Newer: synced']);
+  });
+
+  test('survives a restart', async () => {
+    const { tablet } = await createSyncedScenario();
+    await tablet.restart();
+    expect(tablet.connection.requests.at(-1)!.query).toEqual({ since: 1 });
+  });
+
+  test('is cleared when the format version of the app changes', async () => {
+    const { tablet } = await createSyncedScenario();
+    const savedState = JSON.parse(tablet.fileStore.readFile(ACCOUNT_PATH)!);
+    tablet.fileStore.writeFile(ACCOUNT_PATH, JSON.stringify({ ...savedState, formatVersion: 0 }));
+    await tablet.restart();
+    expect(tablet.connection.requests.at(-1)!.query).toEqual({});
+  });
+
+  test("is cleared before a sign-in's session is saved", async () => {
+    const { tablet } = await createSyncedScenario();
+    tablet.secretStore.setItem = () => new Promise(() => {});
+    void tablet.service.signIn(`dev:${OTHER_EMAIL}`);
+    await flushPromises();
+    expect(JSON.parse(tablet.fileStore.readFile(ACCOUNT_PATH)!)).toMatchObject({ cursor: null });
+  });
+});
+
+test('a sync with no changes is one request and touches no chart file', async () => {
+  const { tablet } = await createSyncedScenario();
+  const observeOperation = jest.fn(() => false);
+  tablet.fileStore.setFault(observeOperation);
+  tablet.connection.requests.length = 0;
+  await tablet.service.syncNow();
+  expect(listRequests(tablet)).toEqual(['GET /charts']);
+  expect(observeOperation).not.toHaveBeenCalledWith(
+    expect.anything(),
+    expect.stringContaining('charts'),
+  );
+});
