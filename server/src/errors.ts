@@ -1,3 +1,4 @@
+import { LibsqlError } from '@libsql/client';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
@@ -26,11 +27,16 @@ export class ApiError extends HTTPException {
 }
 
 export function handleError(error: Error, c: Context): Response {
-  if (!(error instanceof HTTPException)) {
-    return handleError(new ApiError('internal_error', 'Internal server error'), c);
-  }
+  if (!(error instanceof HTTPException)) return handleError(toApiError(error), c);
   if (error.res) return error.getResponse();
   // Hono throws a plain HTTPException for malformed JSON and for an unsupported media type.
   const code = error instanceof ApiError ? error.code : 'invalid_request';
   return c.json({ code, message: error.message } satisfies ErrorBody, error.status);
+}
+
+function toApiError({ cause }: Error): ApiError {
+  // Every foreign key refers to a user, who can be deleted after a request was authenticated.
+  return cause instanceof LibsqlError && cause.extendedCode === 'SQLITE_CONSTRAINT_FOREIGNKEY'
+    ? new ApiError('unauthorized', 'The account was deleted')
+    : new ApiError('internal_error', 'Internal server error');
 }

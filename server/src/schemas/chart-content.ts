@@ -105,6 +105,23 @@ const measureSchema = z
   })
   .openapi('Measure');
 
+// z.record has no size limit and collects the issues of all entries, which takes seconds for a
+// large invalid chart. This step limits the entry count and passes on only the first invalid entry.
+const measuresSchema = z.preprocess(
+  (value, context) => {
+    if (!(value instanceof Object) || Array.isArray(value)) return value;
+    if (Object.keys(value).length > MAX_MEASURE_COUNT) {
+      context.addIssue(`Too big: expected record to have <=${MAX_MEASURE_COUNT} entries`);
+      return z.NEVER;
+    }
+    const invalidEntry = Object.entries(value).find(
+      ([, entry]) => !z.validate(measureSchema, entry),
+    );
+    return invalidEntry ? Object.fromEntries([invalidEntry]) : value;
+  },
+  z.record(z.string(), measureSchema),
+);
+
 const hairpinSchema = z
   .object({
     id: elementIdSchema,
@@ -130,7 +147,7 @@ export const chartContentSchema = z
     bpm: z.int().min(30).max(300),
     defaultSubdivision: subdivisionSchema,
     measureOrder: z.array(elementIdSchema).min(1).max(MAX_MEASURE_COUNT),
-    measures: z.record(z.string(), measureSchema),
+    measures: measuresSchema,
     hairpins: z.array(hairpinSchema).max(MAX_HAIRPIN_COUNT),
     swing: swingSchema.optional(),
   })

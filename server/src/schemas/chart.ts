@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { chartContentSchema } from './chart-content.js';
 import { errorBodySchema } from './error.js';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 const timestampSchema = z.iso
   .datetime()

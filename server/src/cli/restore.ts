@@ -1,0 +1,4 @@
+import { restoreDatabase } from '../db/backup.js';
+import { runCommand } from './run-command.js';
+
+await runCommand('restore', restoreDatabase);
