@@ -1,0 +1,90 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { buildChart } from '@/test/chart-builders';
+import { readRecord } from '@/test/chart-records';
+import { createFakeConnection, createFakeServer } from '@/test/fake-server';
+import { createFakeServices } from '@/test/fake-services';
+
+import { LibraryProvider, useLibrary, useRepository } from '../library-context';
+import { ServicesContext } from '../services-context';
+import { SyncProvider, useSync, useSyncService } from '../sync-context';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function changeAppState(appState: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener(appState)));
+}
+
+async function renderProviders({ hasBackup = true } = {}) {
+  const connection = createFakeConnection(createFakeServer());
+  const backup = {
+    serverUrl: '',
+    httpAdapter: connection.adapter,
+    googleSignIn: { requestIdToken: jest.fn() },
+  };
+  const services = { ...createFakeServices(), backup: hasBackup ? backup : null };
+  const { result } = renderHook(
+    () => ({
+      repository: useRepository(),
+      service: useSyncService(),
+      summaries: useLibrary((state) => state.summaries),
+      isAvailable: useSync((state) => state.isAvailable),
+    }),
+    {
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>
+          <LibraryProvider>
+            <SyncProvider>{children}</SyncProvider>
+          </LibraryProvider>
+        </ServicesContext>
+      ),
+    },
+  );
+  if (hasBackup) await act(() => result.current.service.signIn('dev:drummer@example.com'));
+  await advanceTime(0);
+  connection.requests.length = 0;
+  return { result, services, connection };
+}
+
+test.each(['inactive', 'background'] as const)(
+  'the %s state saves an edit at once',
+  async (appState) => {
+    const { result, services } = await renderProviders();
+    act(() => void result.current.repository.createChart(buildChart()));
+    const [{ id }] = result.current.summaries;
+    result.current.repository.saveContent(id, buildChart([{}], { bpm: 90 }));
+    changeAppState(appState);
+    expect(readRecord(services.fileStore, id)?.content.bpm).toBe(90);
+  },
+);
+
+test('returning to the foreground syncs', async () => {
+  const { connection } = await renderProviders();
+  changeAppState('active');
+  await advanceTime(0);
+  expect(connection.requests).toMatchObject([{ method: 'GET' }]);
+});
+
+test('regaining the network syncs', async () => {
+  const { services, connection } = await renderProviders();
+  services.network.emitReconnection();
+  await advanceTime(1000);
+  expect(connection.requests).toMatchObject([{ method: 'GET' }]);
+});
+
+test('a build without backup keeps charts local', async () => {
+  const { result } = await renderProviders({ hasBackup: false });
+  act(() => void result.current.repository.createChart(buildChart()));
+  changeAppState('active');
+  await advanceTime(5000);
+  expect(result.current).toMatchObject({ isAvailable: false, summaries: [{ syncState: 'local' }] });
+});
