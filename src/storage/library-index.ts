@@ -15,7 +15,7 @@ import { parseIndexLine, readIndexText, writeIndexFile, type IndexEntry } from '
 import { getSortKey, replaceSummary, type LibraryStore } from './library-state';
 
 /** Enough rows to fill a tablet's screen. */
-const FIRST_ROW_COUNT = 15;
+const FIRST_ROW_COUNT = 12;
 
 export interface LibraryIndex {
   getEntry(id: string): IndexEntry | undefined;

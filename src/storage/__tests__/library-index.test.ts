@@ -26,7 +26,7 @@ test('the first rows are available before the rest of the index is parsed', asyn
   const { fileStore } = await createIndexedFiles();
   const { getState, listTitles } = launchLibrary(fileStore);
   expect(getState().isLoading).toBe(true);
-  expect(listTitles()).toEqual(TITLES.slice(0, 15));
+  expect(listTitles()).toEqual(TITLES.slice(0, 12));
 });
 
 test('a current index lists every chart without reading a chart file', async () => {
@@ -43,7 +43,7 @@ test.each([
   const { fileStore } = await createIndexedFiles();
   fileStore.writeFile(INDEX_PATH, damageText(fileStore.readFile(INDEX_PATH)!));
   expect((await loadLibrary(fileStore)).listTitles()).toEqual(TITLES);
-  expect(launchLibrary(fileStore).listTitles()).toHaveLength(15);
+  expect(launchLibrary(fileStore).listTitles()).toHaveLength(12);
 });
 
 test('a stale index is corrected from the files', async () => {
