@@ -3,13 +3,14 @@ import { escapeRegExp } from 'es-toolkit';
 
 import type { ChartContent } from '@/src/chart/model';
 import { formatCount } from '@/src/chart/text';
+import { findPattern } from '@/test/patterns';
 
 import { seedCharts } from './storage';
 import { dragTouch, getButton, getCenter, tapButton } from './touch';
 
-/** The distance from the edges of the Grooves list at which a scrolling drag starts and ends. */
+/** The distance from the edges of a list at which a scrolling drag starts and ends. */
 const DRAG_MARGIN = 20;
-const MAX_DRAG_COUNT = 20;
+const MAX_DRAG_COUNT = 6;
 /** A finger that rests this long before it lifts starts no momentum scroll. */
 const DRAG_REST_MS = 150;
 
@@ -75,25 +76,31 @@ export async function selectRadio(page: Page, name: string): Promise<void> {
   if (!(await radio.isChecked())) await radio.tap();
 }
 
-/** Inserts from the built-in collection with the fewest touches, scrolling its list by drags. */
+/** Inserts from the built-in collection. A pattern that is not in view is reached by its category. */
 export async function insertPattern(
   page: Page,
   name: string,
   { tab = 'Grooves', measureCount }: InsertOptions = {},
 ): Promise<void> {
+  const list = page.getByTestId('pattern-list');
   await tapButton(page, 'Grooves');
+  await expect(list).toBeInViewport({ ratio: 0.99 });
   await selectRadio(page, tab);
   if (measureCount) await selectRadio(page, formatCount(measureCount, 'measure'));
 
-  const list = page.getByTestId('pattern-list');
   const insertButton = getButton(page, `Insert ${name}`);
-  await expect(list).toBeInViewport({ ratio: 0.99 });
   await getButton(page, /^Insert /)
-    .nth(4)
+    .nth(3)
     .waitFor();
-  for (let dragCount = 0; !(await isInside(insertButton, list)); dragCount++) {
-    if (dragCount === MAX_DRAG_COUNT) throw new Error(`The ${tab} tab has no pattern "${name}"`);
-    await dragListUp(list);
+  if (!(await isInside(insertButton, list))) {
+    const filter = page.getByRole('radiogroup', { name: 'Category' });
+    const categoryChip = filter.getByRole('radio', {
+      name: findPattern(name).category,
+      exact: true,
+    });
+    await dragIntoView(categoryChip, filter, 'x');
+    await categoryChip.tap();
+    await dragIntoView(insertButton, list, 'y');
   }
   await insertButton.tap();
   await list.waitFor({ state: 'detached' });
@@ -110,19 +117,34 @@ export async function startTouchCount(page: Page): Promise<() => Promise<number>
 }
 
 async function isInside(element: Locator, container: Locator): Promise<boolean> {
+  // Also waits until the container has stopped moving.
+  await container.scrollIntoViewIfNeeded();
   if ((await element.count()) === 0) return false;
   const [inner, outer] = await Promise.all([element.boundingBox(), container.boundingBox()]);
-  return inner !== null && outer !== null && inner.y + inner.height <= outer.y + outer.height;
+  if (!inner || !outer) return false;
+  return (
+    inner.x + inner.width / 2 < outer.x + outer.width &&
+    inner.y + inner.height / 2 < outer.y + outer.height
+  );
 }
 
-async function dragListUp(list: Locator): Promise<void> {
-  const page = list.page();
-  const { x, y } = await getCenter(list);
-  const distance = (await list.evaluate((element) => element.clientHeight)) / 2 - DRAG_MARGIN;
-  await dragTouch(
-    page,
-    { x, y: y + distance },
-    { x, y: y - distance },
-    { beforeRelease: () => page.waitForTimeout(DRAG_REST_MS) },
-  );
+/** Scrolls by touch, because the scrolling that `tap` does by itself would not be counted. */
+async function dragIntoView(element: Locator, container: Locator, axis: 'x' | 'y'): Promise<void> {
+  const page = container.page();
+  const center = await getCenter(container);
+  const size = await container.evaluate(({ clientWidth, clientHeight }) => ({
+    x: clientWidth,
+    y: clientHeight,
+  }));
+  const distance = size[axis] / 2 - DRAG_MARGIN;
+  const [start, end] = [distance, -distance].map((offset) => ({
+    ...center,
+    [axis]: center[axis] + offset,
+  }));
+
+  for (let dragCount = 0; !(await isInside(element, container)); dragCount++) {
+    if (dragCount === MAX_DRAG_COUNT)
+      throw new Error(`${element} is not in view after ${dragCount} drags`);
+    await dragTouch(page, start, end, { beforeRelease: () => page.waitForTimeout(DRAG_REST_MS) });
+  }
 }

@@ -1,12 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { uniq } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, SwitchRow } from '@/src/components/controls';
+import { SwitchRow } from '@/src/components/controls';
 import type { Pattern } from '@/src/data/pattern';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import { spacing } from '@/src/theme';
 
+import { CategoryFilter } from './CategoryFilter';
 import { describePattern, listPatterns } from './collections';
 import type { InsertOptions } from './insert-options';
 import { PatternRow } from './PatternRow';
@@ -21,6 +23,8 @@ interface PatternListProps {
 export function PatternList({ options, onChange, onInserted }: PatternListProps): ReactElement {
   const { collectionName } = options;
   const { timeSig, getDisabledReason, applyPattern } = usePatternInsertion(options);
+  const [category, setCategory] = useState<string>();
+  const patterns = listPatterns(collectionName, timeSig);
 
   function handleInsert(pattern: Pattern): void {
     playSelectionHaptic();
@@ -28,26 +32,30 @@ export function PatternList({ options, onChange, onInserted }: PatternListProps)
     onInserted();
   }
 
-  const titleSwitch = (
-    <View style={styles.titleSwitch}>
-      <Card>
+  const header = (
+    <View style={styles.header}>
+      <CategoryFilter
+        categories={uniq(patterns.map((pattern) => pattern.category))}
+        value={category}
+        onChange={setCategory}
+      />
+      {collectionName === 'Rudiments' && (
         <SwitchRow
           label="Write its name above it"
           isOn={options.isRudimentTitled}
           onChange={(isRudimentTitled) => onChange({ isRudimentTitled })}
         />
-      </Card>
+      )}
     </View>
   );
 
   return (
     <FlashList
       testID="pattern-list"
-      data={listPatterns(collectionName, timeSig)}
+      data={category ? patterns.filter((pattern) => pattern.category === category) : patterns}
       keyExtractor={(pattern) => pattern.name}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={collectionName === 'Rudiments' ? titleSwitch : null}
-      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
       renderItem={({ item: pattern }) => (
         <PatternRow
           pattern={pattern}
@@ -62,6 +70,5 @@ export function PatternList({ options, onChange, onInserted }: PatternListProps)
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleSwitch: { marginBottom: spacing.sm },
+  header: { gap: spacing.xs, paddingVertical: spacing.sm },
 });

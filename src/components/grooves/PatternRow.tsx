@@ -11,7 +11,7 @@ import { createPreviewChart } from '@/src/data/preview-chart';
 import { usePreviewPlayback } from '@/src/hooks/usePreviewPlayback';
 import { colors, radii, spacing } from '@/src/theme';
 
-const NOTATION_HEIGHT = 72;
+const NOTATION_HEIGHT = 70;
 
 interface PatternRowProps {
   pattern: Pattern;
@@ -71,6 +71,7 @@ export function PatternRow({
 
 const styles = StyleSheet.create({
   card: {
+    marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingTop: 10,

@@ -22,7 +22,7 @@ export function listPatterns(collectionName: CollectionName, timeSig: TimeSig): 
   return partition(FILLS, (fill) => TIME_SIGS[fill.timeSig].beatUnit === beatUnit).flat();
 }
 
-/** Returns "Rock · 4/4" or "Brazilian · 2 measures", and for a fill "Rock · 2 beats". */
+/** Returns "Rock · 4/4" or "Latin · 2 measures", and for a fill "Rock · 2 beats". */
 export function describePattern(collectionName: CollectionName, pattern: Pattern): string {
   const { category, timeSig, measures } = pattern;
   if (collectionName === 'Fills') {

@@ -47,8 +47,6 @@ export const FUNK_GROOVES: readonly Pattern[] = [
         },
       ],
     },
-  ]),
-  ...defineCategory('Soul', [
     {
       name: 'Motown',
       ...EIGHTHS,
@@ -85,8 +83,6 @@ export const FUNK_GROOVES: readonly Pattern[] = [
         },
       ],
     },
-  ]),
-  ...defineCategory('Hip-hop', [
     {
       name: 'Boom bap',
       ...SIXTEENTHS,

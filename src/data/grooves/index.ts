@@ -1,4 +1,5 @@
 import type { Pattern } from '../pattern';
+import { FOLK_GROOVES } from './folk';
 import { FUNK_GROOVES } from './funk';
 import { LATIN_GROOVES } from './latin';
 import { OTHER_METER_GROOVES } from './meters';
@@ -10,5 +11,6 @@ export const GROOVES: readonly Pattern[] = [
   ...FUNK_GROOVES,
   ...SWING_GROOVES,
   ...LATIN_GROOVES,
+  ...FOLK_GROOVES,
   ...OTHER_METER_GROOVES,
 ];

@@ -1,7 +1,7 @@
 import { defineCategory, EIGHTHS, SIXTEENTHS, TRIPLETS, type Pattern } from '../pattern';
 
 export const LATIN_GROOVES: readonly Pattern[] = [
-  ...defineCategory('Brazilian', [
+  ...defineCategory('Latin', [
     {
       name: 'Bossa nova',
       ...EIGHTHS,
@@ -30,8 +30,6 @@ export const LATIN_GROOVES: readonly Pattern[] = [
         },
       ],
     },
-  ]),
-  ...defineCategory('Afro-Cuban', [
     {
       name: 'Cha-cha-chá',
       ...EIGHTHS,
@@ -94,7 +92,7 @@ export const LATIN_GROOVES: readonly Pattern[] = [
       ],
     },
   ]),
-  ...defineCategory('Caribbean', [
+  ...defineCategory('Reggae', [
     {
       name: 'Reggae one drop',
       ...TRIPLETS,

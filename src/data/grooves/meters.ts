@@ -1,32 +1,6 @@
 import { defineCategory, type Pattern } from '../pattern';
 
 export const OTHER_METER_GROOVES: readonly Pattern[] = [
-  ...defineCategory('Folk', [
-    {
-      name: 'Polka',
-      timeSig: '2/4',
-      subdivision: 8,
-      measures: [
-        {
-          hhClosed: '-x -x',
-          snare: '-x -x',
-          kick: 'x- x-',
-        },
-      ],
-    },
-    {
-      name: 'Waltz',
-      timeSig: '3/4',
-      subdivision: 8,
-      measures: [
-        {
-          hhClosed: 'x- x- x-',
-          snare: '-- x- x-',
-          kick: 'x- -- --',
-        },
-      ],
-    },
-  ]),
   ...defineCategory('Compound meter', [
     {
       name: 'Six-eight ballad',

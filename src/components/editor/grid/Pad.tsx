@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -10,8 +9,8 @@ import { PAD_COLORS, PAD_VALUE_NAMES } from './pad-appearance';
 import { PadSymbol } from './PadSymbol';
 
 const LONG_PRESS_MS = 400;
-const MIN_SYMBOL_SIZE = 18;
-const MAX_SYMBOL_SIZE = 26;
+const SYMBOL_SCALE = 0.88;
+const MAX_SYMBOL_SIZE = 24;
 
 interface PadProps {
   row: GridRow;
@@ -34,7 +33,7 @@ export const Pad = memo(function Pad({
   const { slot, name, gapWidth, isGroupStart } = column;
   const emptyColor = isGroupStart ? 'padEmptyOnBeat' : 'padEmpty';
   const backgroundColor = colors[value ? PAD_COLORS[value].background : emptyColor];
-  const symbolSize = clamp(width / 2, MIN_SYMBOL_SIZE, MAX_SYMBOL_SIZE);
+  const symbolSize = Math.min(width * SYMBOL_SCALE, MAX_SYMBOL_SIZE);
 
   return (
     <Pressable
