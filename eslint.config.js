@@ -91,6 +91,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['dev/index.web.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.wasm$'] }] },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['test/jest/*.js'],

@@ -8,18 +8,27 @@ import type { Services } from '@/src/services/services';
 
 import { createDevBackupService } from '../test-login/backup-service';
 import { TestAccountChooser } from '../test-login/TestAccountChooser';
+import { createBrowserDocuments } from './documents';
+import { createBrowserExports } from './exports';
 import { openBrowserFileStore } from './file-store';
+import { HtmlPreview } from './HtmlPreview';
+import { emulatePhoneBehavior } from './phone-behavior';
 import { createBrowserSecretStore } from './secret-store';
 
 export async function registerBrowserApp(): Promise<void> {
+  const fileStore = await openBrowserFileStore();
   const services: Services = {
     createId: randomUUID,
-    fileStore: await openBrowserFileStore(),
+    fileStore,
     secretStore: createBrowserSecretStore(),
     network: createNetwork(),
     audio: createDeviceAudio(),
+    documents: createBrowserDocuments(),
+    exporter: createBrowserExports(fileStore),
+    PdfPreview: HtmlPreview,
     backup: createDevBackupService(location.hostname),
     SheetTextInput: TextInput,
   };
+  emulatePhoneBehavior();
   registerApp(services, <TestAccountChooser />);
 }

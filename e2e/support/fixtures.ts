@@ -16,6 +16,8 @@ export function collectPageErrors(page: Page): string[] {
 
 export const test = base.extend({
   page: async ({ page }, runTest) => {
+    // Under `npm run dev`, this keeps Fast Refresh from reloading the app during a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
     const errors = collectPageErrors(page);
     await runTest(page);
     expect(errors, 'console errors').toEqual([]);

@@ -13,7 +13,8 @@ interface DragOptions {
   beforeRelease?: () => Promise<unknown>;
 }
 
-const LONG_PRESS_MS = 800;
+/** After a shorter touch, desktop Chromium also clicks whatever has appeared under the finger. */
+const LONG_PRESS_MS = 1200;
 /** A finger that rests this long before lifting starts no fling. */
 const FLING_TIMEOUT_MS = 120;
 

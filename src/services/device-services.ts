@@ -3,8 +3,11 @@ import { randomUUID } from 'expo-crypto';
 
 import { createDeviceAudio } from './audio';
 import { createDeviceBackupService } from './backup-config';
+import { createDeviceDocuments } from './documents';
+import { createDeviceExports } from './exports';
 import { createFileStore } from './file-store';
 import { createNetwork } from './network';
+import { PdfPreview } from './PdfPreview';
 import { createDeviceSecretStore } from './secret-store';
 import type { Services } from './services';
 
@@ -15,6 +18,9 @@ export function createDeviceServices(): Services {
     secretStore: createDeviceSecretStore(),
     network: createNetwork(),
     audio: createDeviceAudio(),
+    documents: createDeviceDocuments(),
+    exporter: createDeviceExports(),
+    PdfPreview,
     backup: createDeviceBackupService(),
     SheetTextInput: BottomSheetTextInput,
   };

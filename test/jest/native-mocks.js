@@ -1,8 +1,10 @@
-// The real bottom sheet runs on Reanimated's mock once it has these two functions.
-jest.mock('react-native-reanimated', () => {
-  const reanimated = require('react-native-reanimated/mock');
+// The real bottom sheet runs on Reanimated's mock once it has these two functions. The mock
+// itself is extended because expo-router's testing library installs it again.
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimated = jest.requireActual('react-native-reanimated/mock');
   return { ...reanimated, makeMutable: reanimated.useSharedValue, useReducedMotion: () => false };
 });
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -2,12 +2,16 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createEmptyMeasure } from '@/src/chart/measures';
+import type { ChartContent } from '@/src/chart/model';
 import { parseNoteRows } from '@/src/chart/row-notation';
 import { EmptyState } from '@/src/components/controls';
 import { NotationThumbnail } from '@/src/components/staff/NotationThumbnail';
 
-const ROCK_BEAT = {
-  timeSig: '4/4' as const,
+const ROCK_BEAT: ChartContent = {
+  title: 'Rock beat',
+  timeSig: '4/4',
+  bpm: 100,
+  defaultSubdivision: 8,
   measureOrder: ['beat'],
   measures: {
     beat: {

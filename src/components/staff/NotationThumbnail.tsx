@@ -5,12 +5,12 @@ import { SvgXml } from 'react-native-svg';
 import type { ChartContent } from '@/src/chart/model';
 import { renderThumbnail, THUMBNAIL_HEIGHT } from '@/src/engraving/thumbnail';
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
-import { colors, radii, type ColorName } from '@/src/theme';
+import { colors, fonts, radii, type ColorName } from '@/src/theme';
 
 import { NOTATION_PALETTE } from './notation-palette';
 
 interface NotationThumbnailProps {
-  content: Pick<ChartContent, 'timeSig' | 'measureOrder' | 'measures' | 'hairpins'>;
+  content: ChartContent;
   startMeasureIndex?: number;
   measureCount?: number;
   highlightedMeasureIndexes?: readonly number[];
@@ -33,7 +33,7 @@ export function NotationThumbnail({
     size &&
     renderThumbnail(content, {
       startMeasureIndex,
-      measureCount: Math.min(measureCount, content.measureOrder.length - startMeasureIndex),
+      measureCount,
       width: size.width / staffSpace,
       palette: NOTATION_PALETTE,
     });
@@ -57,6 +57,7 @@ export function NotationThumbnail({
           width={size.width}
           height={height}
           color={colors[color]}
+          fontFamily={fonts.regular}
           style={styles.notation}
         />
       )}

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -21,27 +21,15 @@ interface TempoDialProps {
 
 /** Drag up or right for a faster tempo. A tap or long press opens numeric entry. */
 export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
-  const [isTouched, setIsTouched] = useState(false);
+  const [drag, setDrag] = useState<{ key: symbol; startBpm: number } | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const drag = useRef({ key: Symbol(), startBpm: bpm, lastBpm: bpm });
 
-  function startDrag(): void {
-    drag.current = { key: Symbol(), startBpm: bpm, lastBpm: bpm };
-    setIsTouched(true);
-  }
-
-  function updateDrag({
-    translationX,
-    translationY,
-  }: {
-    translationX: number;
-    translationY: number;
-  }): void {
-    const draggedBpm = getDraggedBpm(drag.current.startBpm, translationX - translationY);
-    if (draggedBpm === drag.current.lastBpm) return;
-    drag.current.lastBpm = draggedBpm;
+  function updateDrag(distance: number): void {
+    if (!drag) return;
+    const draggedBpm = getDraggedBpm(drag.startBpm, distance);
+    if (draggedBpm === bpm) return;
     playSelectionHaptic();
-    onChange(draggedBpm, drag.current.key);
+    onChange(draggedBpm, drag.key);
   }
 
   function openDialog(): void {
@@ -59,9 +47,9 @@ export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
     Gesture.Pan()
       .runOnJS(true)
       .minDistance(MIN_DRAG_DISTANCE)
-      .onBegin(startDrag)
-      .onUpdate(updateDrag)
-      .onFinalize(() => setIsTouched(false)),
+      .onBegin(() => setDrag({ key: Symbol(), startBpm: bpm }))
+      .onUpdate((event) => updateDrag(event.translationX - event.translationY))
+      .onFinalize(() => setDrag(null)),
     Gesture.LongPress().runOnJS(true).minDuration(LONG_PRESS_MS).onStart(openDialog),
     Gesture.Tap().runOnJS(true).onStart(openDialog),
   );
@@ -80,7 +68,7 @@ export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
         >
-          <DialFace bpm={bpm} isActive={isTouched} />
+          <DialFace bpm={bpm} isActive={drag !== null} />
         </View>
       </GestureDetector>
       {isDialogOpen && (

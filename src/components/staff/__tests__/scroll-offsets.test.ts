@@ -1,0 +1,34 @@
+import { getPageTurnOffset, getRevealOffset } from '../scroll-offsets';
+
+const SYSTEMS = [0, 15, 30, 45, 60].map((y) => ({ y, height: 15 }));
+
+describe('getRevealOffset', () => {
+  it.each([
+    ['keeps the offset for a visible system', 1, 10],
+    ['scrolls up to a system above', 0, 0],
+    ['scrolls down just far enough for a system below', 3, 20],
+  ])('%s', (_name, systemIndex, expectedOffset) => {
+    expect(getRevealOffset(SYSTEMS[systemIndex], { y: 10, height: 40 })).toBe(expectedOffset);
+  });
+});
+
+describe('getPageTurnOffset', () => {
+  it('starts the next page on the first system that was cut off', () => {
+    expect(getPageTurnOffset(SYSTEMS, { y: 0, height: 40 }, 'next')).toBe(30);
+  });
+
+  it('stays on the last page', () => {
+    expect(getPageTurnOffset(SYSTEMS, { y: 35, height: 40 }, 'next')).toBe(35);
+  });
+
+  it('turns back by the whole systems that fit', () => {
+    expect(getPageTurnOffset(SYSTEMS, { y: 45, height: 30 }, 'previous')).toBe(15);
+  });
+
+  it.each([
+    ['next', 45],
+    ['previous', 15],
+  ])('moves to the %s system when a system is taller than the viewport', (direction, offset) => {
+    expect(getPageTurnOffset(SYSTEMS, { y: 30, height: 10 }, direction)).toBe(offset);
+  });
+});
