@@ -130,11 +130,33 @@ export function createRectangle(
   return { kind: 'rectangle', role, x, y, width, height };
 }
 
+export function createCurve(
+  role: Role,
+  x: number,
+  y: number,
+  dx: number,
+  dy: number,
+  depth: number,
+): CurveItem {
+  return { kind: 'curve', role, x, y, dx, dy, depth };
+}
+
+/** Runs for every item of a chart. A spread would be slower, and gives items varying hidden classes. */
 export function translateItem(item: DisplayItem, dx: number, dy = 0): DisplayItem {
-  // Nearly every translated item is a glyph, and a literal is faster than a spread without a JIT.
-  return item.kind === 'glyph'
-    ? createGlyph(item.role, item.glyph, item.x + dx, item.y + dy, item.scale)
-    : { ...item, x: item.x + dx, y: item.y + dy };
+  const x = item.x + dx;
+  const y = item.y + dy;
+  switch (item.kind) {
+    case 'glyph':
+      return createGlyph(item.role, item.glyph, x, y, item.scale);
+    case 'rectangle':
+      return createRectangle(item.role, x, y, item.width, item.height);
+    case 'line':
+      return createLine(item.role, x, y, item.dx, item.dy, item.thickness);
+    case 'curve':
+      return createCurve(item.role, x, y, item.dx, item.dy, item.depth);
+    case 'text':
+      return { ...item, x, y };
+  }
 }
 
 export function translateItems(items: readonly DisplayItem[], dx: number, dy = 0): DisplayItem[] {

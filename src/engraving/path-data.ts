@@ -20,6 +20,8 @@ export interface MergedPath {
   strokeWidth: number | undefined;
 }
 
+type PathBuilder = Omit<MergedPath, 'data'> & { fragments: string[] };
+
 /** The midpoint of a cubic curve moves by 3/4 of an offset applied to both control points. */
 const CONTROL_POINT_FACTOR = 4 / 3;
 
@@ -35,27 +37,38 @@ export function toPathUnits(spaces: number): number {
  * counterclockwise, as Bravura's do, so that the nonzero fill rule leaves no hole where they overlap.
  */
 export function mergePaths(items: readonly DisplayItem[], palette: Palette = {}): MergedPath[] {
-  const paths: MergedPath[] = [];
-  let path: MergedPath | undefined;
-  for (const item of items) {
+  const builders: PathBuilder[] = [];
+  let builder: PathBuilder | undefined;
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index];
     if (item.kind === 'text') continue;
     const color = palette[item.role];
     const strokeWidth = item.kind === 'line' ? item.thickness * PATH_UNITS_PER_SPACE : undefined;
-    if (!path || path.color !== color || path.strokeWidth !== strokeWidth) {
-      path = findOrAddPath(paths, color, strokeWidth);
+    if (!builder || builder.color !== color || builder.strokeWidth !== strokeWidth) {
+      builder = findOrAddBuilder(builders, color, strokeWidth);
     }
-    path.data += `M${toPathUnits(item.x)} ${toPathUnits(item.y)}${formatOutline(item)}`;
+    builder.fragments.push(`M${toPathUnits(item.x)} ${toPathUnits(item.y)}`, formatOutline(item));
   }
-  return paths;
+  return builders.map(({ fragments, color, strokeWidth }) => ({
+    data: fragments.join(''),
+    color,
+    strokeWidth,
+  }));
 }
 
-function findOrAddPath(paths: MergedPath[], color?: string, strokeWidth?: number): MergedPath {
-  let path = paths.find((other) => other.color === color && other.strokeWidth === strokeWidth);
-  if (!path) {
-    path = { data: '', color, strokeWidth };
-    paths.push(path);
+function findOrAddBuilder(
+  builders: PathBuilder[],
+  color?: string,
+  strokeWidth?: number,
+): PathBuilder {
+  let builder = builders.find(
+    (other) => other.color === color && other.strokeWidth === strokeWidth,
+  );
+  if (!builder) {
+    builder = { fragments: [], color, strokeWidth };
+    builders.push(builder);
   }
-  return path;
+  return builder;
 }
 
 /** Returns commands that are relative to the item's position. */

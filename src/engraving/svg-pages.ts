@@ -12,7 +12,7 @@ export type { PageOptions };
  */
 export function renderSvgPages(content: ChartContent, options: PageOptions): string[] {
   const { width, height } = getPageGeometry(options.paperSize);
-  return layoutPages(content, options).map(({ header, systems }) =>
+  return Array.from(layoutPages(content, options), ({ header, systems }) =>
     renderSvg([header, ...systems], width, height),
   );
 }

@@ -39,7 +39,10 @@ function renderLayer({ items, x, y, staffSpace }: Layer, palette: Palette): stri
   const scale = round(staffSpace / PATH_UNITS_PER_SPACE, 8);
   let group = `<g transform="translate(${round(x, 2)} ${round(y, 2)}) scale(${scale})">`;
   for (const path of mergePaths(items, palette)) group += renderPath(path);
-  for (const item of items) if (item.kind === 'text') group += renderText(item, palette);
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index];
+    if (item.kind === 'text') group += renderText(item, palette);
+  }
   return `${group}</g>`;
 }
 

@@ -59,8 +59,10 @@ export function getEventShape(event: SpelledEvent): EventShape {
 
 function getCacheKey({ notes, value, isDotted, beams }: SpelledEvent): number {
   let chordKey = 0;
-  for (const note of notes)
-    chordKey += PIECE_WEIGHTS[note.piece] * ARTICULATION_DIGITS[note.articulation];
+  for (let index = 0; index < notes.length; index++) {
+    const { piece, articulation } = notes[index];
+    chordKey += PIECE_WEIGHTS[piece] * ARTICULATION_DIGITS[articulation];
+  }
   return chordKey * 256 + value * 4 + (isDotted ? 2 : 0) + (beams.length > 0 ? 1 : 0);
 }
 

@@ -2,6 +2,7 @@ import type { Articulation, Note } from '@/src/chart/model';
 
 import { filterItemsInBand, getUnionBounds } from '../bounds';
 import {
+  createCurve,
   createGlyph,
   createLine,
   createRectangle,
@@ -33,7 +34,7 @@ const DRAG_HEAD_GAP = 0.3;
 const DISPLACED_STEM_EXTENSION = 0.3;
 
 /** Slur geometry: x is from the main column, and y is below the centre of the slurred heads. */
-const SLUR_START_Y = 0.62;
+const SLUR_START_Y = 0.7;
 const SLUR_ENDS = {
   underHead: { x: 0.4, y: 0.8, depth: 0.4 },
   underDisplacedHead: { x: 1.65, y: 0.85, depth: 0.8 },
@@ -128,15 +129,8 @@ function drawSlur(
   chordItems: readonly DisplayItem[],
 ): CurveItem {
   const end = findSlurEnd(head, heads, chordItems);
-  return {
-    kind: 'curve',
-    role: 'slur',
-    x: startX,
-    y: head.item.y + SLUR_START_Y,
-    dx: end.x - startX,
-    dy: end.y - SLUR_START_Y,
-    depth: end.depth,
-  };
+  const startY = head.item.y + SLUR_START_Y;
+  return createCurve('slur', startX, startY, end.x - startX, end.y - SLUR_START_Y, end.depth);
 }
 
 function findSlurEnd(

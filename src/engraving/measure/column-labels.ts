@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { getCountSyllable } from '@/src/chart/counts';
 import type { Sticking } from '@/src/chart/model';
-import { getBeatTicks, TICKS_PER_EIGHTH, type SlotGrid } from '@/src/chart/slot-grid';
+import { getBeatTicks, TICKS_PER_QUARTER, type SlotGrid } from '@/src/chart/slot-grid';
 
 import { HEAD_CENTER_X } from '../chord/noteheads';
 import { estimateTextWidth } from '../text';
@@ -10,10 +10,10 @@ import { createColumn, type Column } from './columns';
 
 export type LabelRole = 'sticking' | 'count';
 
-/** Syllables of a sixteenth triplet, by tick offset within its eighth note. */
-const SIXTEENTH_TRIPLET_SYLLABLES: Readonly<Partial<Record<number, string>>> = {
-  80: 'la',
-  160: 'li',
+/** Syllables that depend on how a six-slot beat is written: by tuplet unit, then by tick offset. */
+const TUPLET_SYLLABLES: Readonly<Record<8 | 16, Partial<Record<number, string>>>> = {
+  8: { 240: 'ta' },
+  16: { 80: 'la', 160: 'li', 320: 'la', 400: 'li' },
 };
 
 /** A sticking on a slot without a note is not printed. */
@@ -54,7 +54,7 @@ function insertColumn(columns: Column[], tick: number, grid: SlotGrid): void {
 
 function getSyllable({ tick, event }: Column, grid: SlotGrid): string | undefined {
   const tripletSyllable =
-    event?.tuplet?.unit === 16 ? SIXTEENTH_TRIPLET_SYLLABLES[tick % TICKS_PER_EIGHTH] : undefined;
+    event?.tuplet && TUPLET_SYLLABLES[event.tuplet.unit][tick % TICKS_PER_QUARTER];
   return tripletSyllable ?? getCountSyllable(grid.timeSig, tick);
 }
 

@@ -19,7 +19,9 @@ export function drawNotes(layout: MeasureLayout, columnXs: readonly number[]): M
   layout.columns.forEach(({ event, shape, stemTop }, columnIndex) => {
     if (!event || !shape) return;
     const x = columnXs[columnIndex];
-    for (const item of shape.items) items.push(translateItem(item, x));
+    for (let index = 0; index < shape.items.length; index++) {
+      items.push(translateItem(shape.items[index], x));
+    }
     if (shape.stem) items.push(createStem(x, stemTop, shape.stem.bottom));
 
     let nextMarkY = getFirstMarkY(stemTop);

@@ -37,7 +37,8 @@ export interface Page {
 
 const LATER_SYSTEM_MARKS: MarkOptions = { numberedMeasureCount: 1 };
 
-export function layoutPages(content: ChartContent, options: PageOptions): Page[] {
+/** Lazy, so that an export keeps the display lists of only one page in memory. */
+export function* layoutPages(content: ChartContent, options: PageOptions): Generator<Page> {
   const { showCounts = false, showDrumKey = false, measuresPerSystem = 4 } = options;
   const { lineWidth, contentBottom } = getPageGeometry(options.paperSize);
   const score = buildScore(content, options.isCompact);
@@ -57,28 +58,28 @@ export function layoutPages(content: ChartContent, options: PageOptions): Page[]
   };
 
   const tempo = { bpm: content.bpm, beatUnit: TIME_SIGS[content.timeSig].beatUnit };
-  const pages = [
-    {
-      header: drawTitleHeader(content, lineWidth, showDrumKey),
-      systems: [printSystem(plans[0].plan, { numberedMeasureCount: 0, tempo, swing: score.swing })],
-    },
+  let header = drawTitleHeader(content, lineWidth, showDrumKey);
+  let systems = [
+    printSystem(plans[0].plan, { numberedMeasureCount: 0, tempo, swing: score.swing }),
   ];
+  let pageNumber = 1;
+  const finishPage = (): Page => ({
+    header: header.layer,
+    systems: spreadSystems(systems, header.bottom, contentBottom),
+  });
+
   for (const { plan, pageStartPlan } of plans.slice(1)) {
-    const { header, systems } = pages[pages.length - 1];
     const system = printSystem(plan, LATER_SYSTEM_MARKS);
     if (header.bottom + getMinStackHeight([...systems, system]) <= contentBottom) {
       systems.push(system);
     } else {
-      pages.push({
-        header: drawRunningHeader(content.title, pages.length + 1, lineWidth),
-        systems: [pageStartPlan === plan ? system : printSystem(pageStartPlan, LATER_SYSTEM_MARKS)],
-      });
+      yield finishPage();
+      pageNumber += 1;
+      header = drawRunningHeader(content.title, pageNumber, lineWidth);
+      systems = [pageStartPlan === plan ? system : printSystem(pageStartPlan, LATER_SYSTEM_MARKS)];
     }
   }
-  return pages.map(({ header, systems }) => ({
-    header: header.layer,
-    systems: spreadSystems(systems, header.bottom, contentBottom),
-  }));
+  yield finishPage();
 }
 
 /**
