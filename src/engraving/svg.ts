@@ -22,7 +22,7 @@ const FONT_STYLE_ATTRIBUTES: Readonly<Record<TextItem['fontStyle'], string>> = {
 };
 
 /** Control characters, unpaired surrogates and noncharacters make an XML document invalid. */
-const INVALID_XML_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
+export const INVALID_XML_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
 export function renderSvg(
   layers: readonly Layer[],

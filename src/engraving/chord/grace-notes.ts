@@ -20,7 +20,7 @@ import {
 } from './noteheads';
 import { BEAM_DISTANCE, createStem, STEM_LEFT_X, STEM_LENGTH } from './stems';
 
-const GRACE_COUNTS: Readonly<Partial<Record<Articulation, number>>> = {
+export const GRACE_COUNTS: Readonly<Partial<Record<Articulation, number>>> = {
   flam: 1,
   accentedFlam: 1,
   drag: 2,

@@ -1,7 +1,11 @@
+import { range } from 'es-toolkit';
+
 import type { MeasureRange } from '@/src/chart/measure-range';
 import type { Measure } from '@/src/chart/model';
 
 export interface EndingBracket extends MeasureRange {
+  /** The passes of the repeat that play this ending, counted from 1. */
+  passes: number[];
   label: string;
   /** True when the bracket ends with a hook. */
   isClosed: boolean;
@@ -15,9 +19,9 @@ export function listEndingBrackets(measures: readonly Measure[]): EndingBracket[
     const startIndex = index;
     while (continuesBracket(measures[index], measures[index + 1])) index++;
     const last = measures[index];
-    const label =
-      last.ending === 1 ? formatFirstLabel(last) : formatSecondLabel(measures[startIndex - 1]);
-    brackets.push({ startIndex, endIndex: index, label, isClosed: last.repeatEnd });
+    const passes = listPasses(last, measures[startIndex - 1]);
+    const label = passes.length > 1 ? `1.–${passes.length}.` : `${passes[0]}.`;
+    brackets.push({ startIndex, endIndex: index, passes, label, isClosed: last.repeatEnd });
   }
   return brackets;
 }
@@ -27,10 +31,9 @@ function continuesBracket(measure: Measure, next: Measure | undefined): boolean 
   return next.ending === 2 || !next.repeatStart;
 }
 
-function formatFirstLabel({ repeatEnd, repeatCount }: Measure): string {
-  return repeatEnd && repeatCount > 2 ? `1.–${repeatCount - 1}.` : '1.';
-}
-
-function formatSecondLabel(previous: Measure | undefined): string {
-  return previous?.ending === 1 && previous.repeatEnd ? `${previous.repeatCount}.` : '2.';
+function listPasses(lastMeasure: Measure, precedingMeasure: Measure | undefined): number[] {
+  if (lastMeasure.ending === 1)
+    return lastMeasure.repeatEnd ? range(1, lastMeasure.repeatCount) : [1];
+  const followsFirstEnding = precedingMeasure?.ending === 1 && precedingMeasure.repeatEnd;
+  return [followsFirstEnding ? precedingMeasure.repeatCount : 2];
 }

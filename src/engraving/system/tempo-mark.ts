@@ -45,7 +45,7 @@ function createNote(value: keyof typeof NOTE_GLYPHS, x: number): DisplayItem {
   return createGlyph('tempo', NOTE_GLYPHS[value], x, NOTE_Y, NOTE_SCALE);
 }
 
-function getSwingLabel({ percent }: Swing): string {
+export function getSwingLabel({ percent }: Swing): string {
   const ratio = (100 + percent) / (100 - percent);
   if (ratio < LIGHT_SWING_RATIO) return 'Light swing';
   return ratio > HARD_SWING_RATIO ? 'Hard swing' : 'Swing';
