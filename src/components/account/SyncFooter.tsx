@@ -1,0 +1,20 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+
+import { Button, Footer } from '@/src/components/controls';
+import { useSync, useSyncService } from '@/src/context/sync-context';
+
+export function SyncFooter(): ReactElement {
+  const syncService = useSyncService();
+  const isSyncing = useSync((state) => state.isSyncing);
+  return (
+    <Footer>
+      <Button
+        icon={RefreshCw}
+        label={isSyncing ? 'Syncing…' : 'Sync now'}
+        isBusy={isSyncing}
+        onPress={syncService.syncNow}
+      />
+    </Footer>
+  );
+}
