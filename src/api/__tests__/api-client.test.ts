@@ -1,23 +1,11 @@
 import { buildChart, createIdSequence } from '@/test/chart-builders';
+import { buildUpload } from '@/test/chart-uploads';
 import { createFakeConnection, createFakeServer } from '@/test/fake-server';
 
 import { createApiClient } from '../api-client';
 
 const EMAIL = 'ana@example.com';
-const TIMESTAMP = '2026-03-01T10:00:00.000Z';
 const createId = createIdSequence();
-
-function buildUpload(overrides = {}) {
-  return {
-    version: 1,
-    writeId: createId(),
-    formatVersion: 1,
-    createdAt: TIMESTAMP,
-    updatedAt: TIMESTAMP,
-    content: buildChart(),
-    ...overrides,
-  };
-}
 
 async function createSignedInClient() {
   const server = createFakeServer();
