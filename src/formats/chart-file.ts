@@ -9,11 +9,9 @@ export const CHART_FILE_MIME_TYPE = 'application/vnd.flamacue+json';
 
 const FORMAT_NAME = 'flamacue';
 
-const envelopeSchema = z.object({
-  format: z.literal(FORMAT_NAME),
-  formatVersion: z.int().positive(),
-  content: z.unknown().optional(),
-});
+const markerSchema = z.object({ format: z.literal(FORMAT_NAME) });
+const newerFormatSchema = z.object({ formatVersion: z.number().gt(FORMAT_VERSION) });
+const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), content: z.unknown() });
 
 /** Returns the text of a chart file. It holds the content only: no chart id, owner or timestamps. */
 export function exportChartFile(content: ChartContent): string {
@@ -27,17 +25,16 @@ export function importChartFile(text: string): ImportResult {
     (): unknown => JSON.parse(text.trim()),
     'This chart file is cut short or damaged. Ask for it to be sent again.',
   );
-  const envelope = runOrRefuse(
-    () => envelopeSchema.parse(value),
-    'This is data from another app, not a Flamacue chart file.',
-  );
-  if (envelope.formatVersion > FORMAT_VERSION) {
+  if (!markerSchema.safeParse(value).success) {
+    throw new ImportError('This is data from another app, not a Flamacue chart file.');
+  }
+  if (newerFormatSchema.safeParse(value).success) {
     throw new ImportError(
       'This chart was made with a newer version of Flamacue. Update the app to open it.',
     );
   }
   const content = runOrRefuse(
-    () => parseChartContent(envelope.content),
+    () => parseChartContent(envelopeSchema.parse(value).content),
     'This chart file is damaged: part of it isn’t a valid chart. Ask for it to be exported again.',
   );
   return { content, warnings: [] };

@@ -93,14 +93,15 @@ function fitTimings(
 function inferTiming(bar: TabBar, context: TimingContext, warnings: WarningCollector): BarTiming {
   const ticksPerColumn = getUsualColumnTicks(context);
   const measureWidth = getMeterTicks(context.meter) / ticksPerColumn;
-  const measureCount = Math.round(bar.width / measureWidth);
+  const isPadded = context.isSystemPadded && context.commonWidth % 2 === 1;
+  const width = bar.width - (isPadded ? 1 : 0);
+  const measureCount = Math.round(width / measureWidth);
   assertMeasureCount(measureCount);
 
   const isStatedMeter =
     Number.isInteger(measureWidth) &&
     measureCount > 0 &&
-    Math.abs(bar.width - measureCount * measureWidth) * ticksPerColumn < TICKS_PER_EIGHTH;
-  const width = bar.width - (context.isSystemPadded && context.commonWidth % 4 === 1 ? 1 : 0);
+    Math.abs(width - measureCount * measureWidth) * ticksPerColumn < TICKS_PER_EIGHTH;
   const measures = isStatedMeter
     ? Array<MeasureTiming>(measureCount).fill(buildEvenTiming(context.meter, measureWidth))
     : [buildOddTiming(Math.max(width, 1), ticksPerColumn)];

@@ -17,7 +17,7 @@ const TIMESTAMP = /\d{1,2}:\d\d/g;
 const PARENTHESIS = /[()]/;
 const DECORATION = [...' []{}<>*#=~_-–—:|/\\"“”,'];
 /** "S = snare", "x: hit" or "|-g-| ghost". */
-const LEGEND_ENTRY = /^\S{1,2} {0,8}(?:[=:] {0,8}|- )[a-z]|\w ?= ?\w|\|-?\S-?\||^\S{1,5} ?\|/i;
+const LEGEND_ENTRY = /^[\w@]{1,2} {0,8}(?:[=:] {0,8}|- )[a-z]|\w ?= ?\w|\|-?\S-?\||^\S{1,5} ?\|/i;
 const MAX_SECTION_WORD_COUNT = 4;
 
 /** A line of free text, which can be a title, a section name or a cue. */

@@ -1,10 +1,12 @@
-import { sumBy } from 'es-toolkit';
-import { identifyLabel } from './instruments';
+import { takeWhile } from 'es-toolkit';
+import { identifyDescription, identifyLabel } from './instruments';
 
-const MAX_LABEL_LENGTH = 20;
+const MAX_LABEL_LENGTH = 30;
 const MIN_NOTE_COLUMN_COUNT = 4;
+const MIN_UNBARRED_WIDTH = 8;
+const MAX_UNKNOWN_FRACTION = 0.4;
 /** A barline, or the gap before notes in a row that has no opening barline. */
-const BODY_START = /\||[: [][-.xogf]{6}/i;
+const BODY_START = /\||[: [][-.xogf][-.xogf ]{5}/i;
 const LABEL_START = /[a-z0-9]/i;
 const NOTE_CHARACTER = /[-._=·~xo0gfdbrl@#%]/gi;
 const LETTER_RUN = /[a-z]+/gi;
@@ -33,20 +35,19 @@ export function parseRow(line: string): TabRow | undefined {
   if (label.length > MAX_LABEL_LENGTH) return undefined;
   if (line[labelEndColumn] !== '|' && !identifyLabel(label)) return undefined;
 
-  const segments = splitAtBarlines(line, labelEndColumn + 1);
-  const lastSegment = segments[segments.length - 1];
-  const [lastWord] = lastSegment.text.split(/[ \]]/, 1);
-  const unclosedText = isNoteText(lastWord) && !hasWord(lastWord) ? lastWord : '';
-  const cells = [...segments.slice(0, -1), { ...lastSegment, text: unclosedText }].filter(
-    ({ text }) => text !== '',
+  const segments = splitCell(
+    { startColumn: labelEndColumn + 1, text: line.slice(labelEndColumn + 1) },
+    '|',
   );
+  const lastSegment = segments[segments.length - 1];
+  const unclosedText = findUnclosedNotes(lastSegment.text, segments[0].text);
+  const cells = [
+    ...segments.slice(0, -1),
+    ...splitUnclosedCell({ ...lastSegment, text: unclosedText }),
+  ].filter(({ text }) => text !== '');
 
-  const noteCells = cells.filter(({ text }) => !hasWord(text));
-  const isRow =
-    isNoteText(noteCells.map(({ text }) => text).join('')) &&
-    (label !== '' || noteCells.length === cells.length);
-  const trailingText = lastSegment.text.slice(unclosedText.length);
-  return isRow ? { label, cells, line, trailingText } : undefined;
+  const row = { label, cells, line, trailingText: lastSegment.text.slice(unclosedText.length) };
+  return hasNotes(row) ? row : undefined;
 }
 
 export function isRest(symbol: string): boolean {
@@ -74,10 +75,39 @@ function isWord(letters: string): boolean {
   return NON_SYMBOL_LETTER.test(letters) && new Set(letters.toLowerCase()).size >= 3;
 }
 
+function hasNotes(row: TabRow): boolean {
+  const text = joinCells(row);
+  if (text.length < MIN_NOTE_COLUMN_COUNT) return false;
+  // Without a label, digits and words belong to brackets such as "|1.---|".
+  if (row.label === '') return isNoteText(text) && !hasWord(text) && !/[1-9]/.test(text);
+  if (!hasWord(text)) return isNoteText(text) || !text.includes(' ');
+
+  const symbols = replaceWords(text, () => '').replaceAll(' ', '');
+  // "CC|-Crash cymbal---|" is a legend entry.
+  const isLegendEntry = listHitSymbols(symbols).length === 0 && identifyDescription(text);
+  return !isLegendEntry && symbols.length >= MIN_NOTE_COLUMN_COUNT && isNoteText(symbols);
+}
+
 function isNoteText(text: string): boolean {
-  const visibleCount = sumBy(text.split(' '), (part) => part.length);
-  const noteCount = text.length - text.replace(NOTE_CHARACTER, '').length;
-  return text.length >= MIN_NOTE_COLUMN_COUNT && noteCount >= 0.6 * visibleCount;
+  const symbols = text.replaceAll(' ', '');
+  return symbols.replace(NOTE_CHARACTER, '').length <= MAX_UNKNOWN_FRACTION * symbols.length;
+}
+
+/** Returns the notes at the start of `text`, which follows the last barline of a row. */
+function findUnclosedNotes(text: string, firstCellText: string): string {
+  if (text.startsWith(' ') && !firstCellText.startsWith(' ')) return '';
+  const words = takeWhile(
+    text.split(/[ \]]/),
+    (word) => isNoteText(word) && !hasWord(word) && !/[1-9]$/.test(word),
+  );
+  const notes = words.join(' ').trimEnd();
+  return notes.trimStart().length >= MIN_NOTE_COLUMN_COUNT ? notes : '';
+}
+
+/** A space between long runs of notes is a barline. Between short runs it separates beats. */
+function splitUnclosedCell(cell: TabCell): TabCell[] {
+  const runs = splitCell(cell, ' ');
+  return runs.some(({ text }) => text.length >= MIN_UNBARRED_WIDTH) ? runs : [cell];
 }
 
 /** Removes indentation, a quote or comment prefix, and a colon. */
@@ -86,14 +116,11 @@ function cleanLabel(text: string): string {
   return startIndex === -1 ? '' : text.slice(startIndex).replaceAll(':', '').trim();
 }
 
-function splitAtBarlines(line: string, firstColumn: number): TabCell[] {
-  let nextColumn = firstColumn;
-  return line
-    .slice(firstColumn)
-    .split('|')
-    .map((text) => {
-      const startColumn = nextColumn;
-      nextColumn += text.length + 1;
-      return { startColumn, text };
-    });
+function splitCell(cell: TabCell, separator: string): TabCell[] {
+  let nextColumn = cell.startColumn;
+  return cell.text.split(separator).map((text) => {
+    const startColumn = nextColumn;
+    nextColumn += text.length + 1;
+    return { startColumn, text };
+  });
 }

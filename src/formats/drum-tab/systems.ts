@@ -1,16 +1,12 @@
 import { takeWhile } from 'es-toolkit';
 import { assertMeasureCount } from '../import-limits';
+import { appendRow, inheritLabels, isGuitarBlock, splitBlock, type TabBlock } from './blocks';
 import { isCountLine } from './count-line';
-import { identifyLabel, type InstrumentType } from './instruments';
 import { isBracketLine, isRepeatLine } from './repeat-marks';
-import { joinCells, listHitSymbols, parseRow, type TabRow } from './rows';
+import { parseRow, type TabRow } from './rows';
 
 const STICKING_LINE = /^[-rl |.()]+$/i;
 const STICKING_LABEL = /^ {0,40}(?:stick(?:ings?)?|hands?|st) {0,8}[:|]?/i;
-const GUITAR_STRINGS = ['e', 'a', 'd', 'g'];
-/** A kit has one of each, so a second row with the same label starts the next system. */
-const SINGLE_INSTRUMENTS: readonly (InstrumentType | undefined)[] = ['snare', 'hiHat', 'ride'];
-const FOOT_INSTRUMENTS: readonly (InstrumentType | undefined)[] = ['kick', 'hiHatFoot'];
 
 /** Rows that sound together, with the text that belongs to them. */
 export interface TabSystem {
@@ -34,11 +30,10 @@ export function groupSystems(lines: readonly string[]): TabDocument {
   let measureCount = 0;
 
   for (const block of generateBlocks(removeDoubleSpacing(lines))) {
-    const previousSystem = systems.at(-1);
     if (typeof block === 'string') textLines.push(block);
     else if (isGuitarBlock(block)) guitarRowCount += block.length;
     else {
-      for (const rows of splitBlock(inheritLabels(block, previousSystem))) {
+      for (const rows of splitBlock(inheritLabels(block, systems.at(-1)?.rows))) {
         measureCount += rows[0].cells.length;
         assertMeasureCount(measureCount);
         const linesAbove = moveLinesBelow(systems.at(-1), textLines);
@@ -65,12 +60,12 @@ export function parseStickingLine(line: string): string | undefined {
 }
 
 /** Yields each run of adjacent rows, and each other line. */
-function* generateBlocks(lines: readonly string[]): Generator<TabRow[] | string> {
+function* generateBlocks(lines: readonly string[]): Generator<TabBlock | string> {
   let rows: TabRow[] = [];
   for (const line of lines) {
     const row = parseRow(line);
     if (row && !isAnnotationLine(line)) {
-      rows.push(row);
+      appendRow(rows, row);
       continue;
     }
     if (rows.length > 0) yield rows;
@@ -90,44 +85,6 @@ function removeDoubleSpacing(lines: readonly string[]): readonly string[] {
     (line, index) => Boolean(lines[index + 1]) && parseRow(line) !== undefined,
   );
   return hasAdjacentRows ? lines : lines.filter((line, index) => line !== '' || !lines[index - 1]);
-}
-
-function isGuitarBlock(rows: readonly TabRow[]): boolean {
-  const labels = rows.map(({ label }) => label.toLowerCase());
-  if (GUITAR_STRINGS.filter((name) => labels.includes(name)).length >= 3) return true;
-  const symbols = rows.flatMap((row) => (row.label === '' ? [] : listHitSymbols(joinCells(row))));
-  return symbols.filter((symbol) => symbol >= '1' && symbol <= '9').length > symbols.length / 2;
-}
-
-/** Some tabs label only their first system. Any other unlabelled row without hits is a ruler. */
-function inheritLabels(rows: TabRow[], previousSystem: TabSystem | undefined): TabRow[] {
-  if (previousSystem?.rows.length === rows.length && rows.every(({ label }) => label === '')) {
-    return rows.map((row, index) => ({ ...row, label: previousSystem.rows[index].label }));
-  }
-  return rows.filter((row) => row.label !== '' || /[xo]/i.test(joinCells(row)));
-}
-
-/** Splits systems that were typed without an empty line between them. */
-function* splitBlock(rows: readonly TabRow[]): Generator<TabRow[]> {
-  if (rows.length === 0) return;
-  const endsWithFootRow = isFootRow(rows[rows.length - 1]);
-  const systemRows: TabRow[] = [];
-  let labels = new Set<string>();
-
-  for (const row of rows) {
-    if (labels.has(row.label) && SINGLE_INSTRUMENTS.includes(identifyLabel(row.label)?.type)) {
-      const lastFootIndex = endsWithFootRow ? systemRows.findLastIndex(isFootRow) : -1;
-      yield systemRows.splice(0, lastFootIndex === -1 ? systemRows.length : lastFootIndex + 1);
-      labels = new Set(systemRows.map(({ label }) => label));
-    }
-    systemRows.push(row);
-    labels.add(row.label);
-  }
-  yield systemRows;
-}
-
-function isFootRow({ label }: TabRow): boolean {
-  return FOOT_INSTRUMENTS.includes(identifyLabel(label)?.type);
 }
 
 /** Gives `system` those of the `lines` after it that annotate it, and returns the others. */

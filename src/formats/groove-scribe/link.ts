@@ -5,7 +5,7 @@ const GROOVE_PARAMETER =
   /(?:^|[?&;])(?:(?:timesig|div|measures|tempo)=\d|(?:[hsk]|t[1-4]|stickings)=(?:\||%7c|[-xog]{4}))/i;
 const GROOVE_SCRIBE_ADDRESS = /gscribe|groovescribe|mikeslessons\.com\/groove/i;
 const SHORT_LINK = /gscribe\.com\/share|goo\.gl\/|bit\.ly\/|tinyurl\.com\/|\.page\.link\//i;
-const PARAMETER_START = /&[a-z0-9]{1,16}=/i;
+const PARAMETER_START = /[?&][a-z0-9]{1,16}=/i;
 /** A fragment, or the end of a Markdown, HTML or e-mail link. */
 const QUERY_END = /[#<>"]|\]\(http/;
 const SENTENCE_PUNCTUATION = [...".,;?'’”`"];
@@ -41,10 +41,12 @@ function hasGrooveParameters(text: string): boolean {
   return GROOVE_PARAMETER.test(text);
 }
 
-/** A title may hold unencoded spaces, so the link ends at the last word that has a parameter. */
+/** A title may hold unencoded spaces, so a link can span several words of `line`. */
 function extractQuery(line: string): string {
   const words = line.split(/\s/);
-  const firstIndex = words.findIndex(hasGrooveParameters);
+  const firstIndex = words.findIndex(
+    (word) => hasGrooveParameters(word) || PARAMETER_START.test(word),
+  );
   const lastIndex = words.findLastIndex((word) => PARAMETER_START.test(word));
   const link = words.slice(firstIndex, Math.max(firstIndex, lastIndex) + 1).join(' ');
 
