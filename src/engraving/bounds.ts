@@ -1,6 +1,6 @@
 import type { DisplayItem } from './display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS } from './generated/glyphs';
-import { estimateTextWidth, getTextAscent, getTextDescent } from './text';
+import { ANCHOR_FRACTIONS, estimateTextWidth, getTextAscent, getTextDescent } from './text';
 
 export interface Bounds {
   left: number;
@@ -8,8 +8,6 @@ export interface Bounds {
   right: number;
   bottom: number;
 }
-
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 export function getItemBounds(item: DisplayItem): Bounds {
   const { x, y } = item;

@@ -17,6 +17,9 @@ export const TEXT_STYLES: Readonly<Record<TextRole, TextStyle>> = {
   keyLabel: { fontSize: 1.7, fontStyle: 'regular' },
 };
 
+/** The fraction of a text's width that lies left of its x. */
+export const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
+
 // In ems.
 const ASCENT = 0.78;
 const DESCENT = 0.22;

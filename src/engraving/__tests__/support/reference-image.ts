@@ -7,13 +7,13 @@ import { memoize, once } from 'es-toolkit';
 import type { TextItem } from '../../display-list';
 import { mergePaths, PATH_UNITS_PER_SPACE, toPathUnits } from '../../path-data';
 import type { Layer } from '../../svg';
+import { ANCHOR_FRACTIONS } from '../../text';
 
 const FONT_FILES = {
   regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   bold: '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
   italic: '@expo-google-fonts/inter/400Regular_Italic/Inter_400Regular_Italic.ttf',
 };
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 interface Picture {
   layers: readonly Layer[];
