@@ -6,24 +6,11 @@ import { EditorProvider } from '@/src/context/editor-context';
 import { useChartLookup } from '@/src/hooks/useChartLookup';
 
 import { Button, EmptyState, Screen } from './controls';
+import { UNREADABLE_MESSAGES } from './library/messages';
 
-const FAILURES = {
-  notFound: {
-    title: 'Chart not found',
-    message: 'It may have been deleted, here or on another device.',
-  },
-  invalid: {
-    title: 'This chart can’t be opened',
-    message: 'Its file is damaged. Flamacue has left it as it is.',
-  },
-  newerFormat: {
-    title: 'This chart can’t be opened',
-    message: 'A newer version of Flamacue saved it. Update the app to open it.',
-  },
-  readFailed: {
-    title: 'This chart can’t be opened',
-    message: 'Its file could not be read. Try again in a moment.',
-  },
+const NOT_FOUND = {
+  title: 'Chart not found',
+  message: 'It may have been deleted, here or on another device.',
 };
 
 interface ChartLoaderProps extends PropsWithChildren {
@@ -42,7 +29,10 @@ export function ChartLoader({ chartId, children }: ChartLoaderProps): ReactEleme
     );
   }
 
-  const failure = FAILURES[lookup.status === 'unreadable' ? lookup.cause : 'notFound'];
+  const failure =
+    lookup.status === 'unreadable'
+      ? { title: 'This chart can’t be opened', message: UNREADABLE_MESSAGES[lookup.cause] }
+      : NOT_FOUND;
   return (
     <Screen>
       <EmptyState icon={FileQuestionMark} {...failure}>

@@ -32,9 +32,10 @@ export function updateMeasures(
     listRangeMeasures(content, range).forEach((measure, offset) => {
       const changes = getChanges(measure, offset);
       const updated = normalizeMeasure({ ...measure, ...changes }, content.timeSig);
-      if (!isEqual(updated, normalizeMeasure(measure, content.timeSig))) {
-        draft.measures[measure.id] = updated;
-      }
+      if (isEqual(updated, normalizeMeasure(measure, content.timeSig))) return;
+      // Sharing unchanged notes keeps the undo step of a chart-wide edit small.
+      if (isEqual(updated.notes, measure.notes)) updated.notes = measure.notes;
+      draft.measures[measure.id] = updated;
     });
   });
 }

@@ -7,6 +7,8 @@ import { colors, opacities, radii, sizes, spacing } from '@/src/theme';
 
 export interface TileAction {
   label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   icon: LucideIcon;
   onPress: () => void;
   isDestructive?: boolean;
@@ -22,40 +24,57 @@ interface ActionTilesProps {
 
 /** One row of equally wide buttons. */
 export function ActionTiles({ actions, isCompact = false }: ActionTilesProps): ReactElement {
-  const showToast = useToast();
   return (
     <View style={styles.row}>
-      {actions.map(({ label, icon: Icon, onPress, isDestructive, disabledReason }) => (
-        <Pressable
-          key={label}
-          role="button"
-          aria-label={label}
-          aria-disabled={disabledReason !== undefined}
-          accessibilityHint={disabledReason}
-          onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
-          style={({ pressed }) => [
-            styles.tile,
-            isCompact && styles.compact,
-            pressed && styles.pressed,
-            disabledReason !== undefined && styles.disabled,
-          ]}
-        >
-          <Icon
-            size={isCompact ? sizes.smallIcon : sizes.icon}
-            color={isDestructive ? colors.error : colors.accent}
-            strokeWidth={1.75}
-          />
-          <AppText variant="description" numberOfLines={1} adjustsFontSizeToFit>
-            {label}
-          </AppText>
-        </Pressable>
+      {actions.map((action) => (
+        <ActionTile key={action.label} {...action} isCompact={isCompact} />
       ))}
     </View>
   );
 }
 
+interface ActionTileProps extends TileAction {
+  isCompact: boolean;
+}
+
+function ActionTile({
+  label,
+  accessibilityLabel,
+  icon: Icon,
+  onPress,
+  isDestructive,
+  disabledReason,
+  isCompact,
+}: ActionTileProps): ReactElement {
+  const showToast = useToast();
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      aria-disabled={disabledReason !== undefined}
+      accessibilityHint={disabledReason}
+      onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
+      style={({ pressed }) => [
+        styles.tile,
+        isCompact && styles.compact,
+        pressed && styles.pressed,
+        disabledReason !== undefined && styles.disabled,
+      ]}
+    >
+      <Icon
+        size={isCompact ? sizes.smallIcon : sizes.icon}
+        color={isDestructive ? colors.error : colors.accent}
+        strokeWidth={1.75}
+      />
+      <AppText variant="description" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexGrow: 1, maxHeight: 96, flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
     minHeight: 64,
@@ -67,6 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   compact: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  label: { flexShrink: 1 },
   pressed: { backgroundColor: colors.cardRaised },
   disabled: { opacity: opacities.disabled },
 });

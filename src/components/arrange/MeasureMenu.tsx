@@ -9,7 +9,7 @@ import { spacing } from '@/src/theme';
 
 import { ActionTiles } from './ActionTiles';
 import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
-import { DetailsCard } from './DetailsCard';
+import { DetailTiles } from './DetailTiles';
 import { DynamicsCard } from './DynamicsCard';
 import { EditSheetHeader } from './EditSheetHeader';
 import { RepeatCard } from './RepeatCard';
@@ -68,7 +68,10 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
         </Section>
         <View style={styles.tiles}>
           <ActionTiles actions={[actions.duplicate, actions.insert, reorder, actions.delete]} />
-          <ActionTiles actions={[actions.copy, actions.paste]} isCompact />
+          <DetailTiles
+            leadingActions={[actions.copy, actions.paste]}
+            onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })}
+          />
           {limitMessage && <Banner tone="info" message={limitMessage} />}
         </View>
         <Section label="Repeat">
@@ -76,9 +79,6 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
         </Section>
         <Section label="Dynamics">
           <DynamicsCard onOpenDraft={(draft) => onOpenSheet({ name: 'hairpin', draft })} />
-        </Section>
-        <Section label="This measure">
-          <DetailsCard onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })} />
         </Section>
       </SheetBody>
     </View>

@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   panel: { position: 'absolute', inset: 0, backgroundColor: colors.sheet },
   header: { paddingTop: spacing.xs, backgroundColor: colors.card },
   body: {
+    flexGrow: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',

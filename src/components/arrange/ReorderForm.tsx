@@ -44,6 +44,7 @@ export function ReorderForm({ onClose }: ReorderFormProps): ReactElement {
         trailing={<SheetAction label="Confirm" isPrimary onPress={confirmOrder} />}
       />
       <ReorderableList
+        role="list"
         data={measureIndexes}
         keyExtractor={String}
         renderItem={({ item: measureIndex, index }) => (

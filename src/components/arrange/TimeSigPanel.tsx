@@ -41,7 +41,7 @@ export function TimeSigPanel({ onClose }: TimeSigPanelProps): ReactElement {
             onChange={changeTimeSig}
           />
           <AppText variant="description" color="textSecondary">
-            Other measures keep their time signature. The chart is in {content.timeSig}.
+            The chart is in {content.timeSig}. Other measures stay as they are.
           </AppText>
         </Section>
       </SheetBody>

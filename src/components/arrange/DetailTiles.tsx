@@ -5,45 +5,38 @@ import { useState, type ReactElement } from 'react';
 import { setCue } from '@/src/chart/edits/marks';
 import { MAX_CUE_LENGTH } from '@/src/chart/model';
 import { getMeasureTimeSig } from '@/src/chart/time-signatures';
-import { AppText, Card, Row } from '@/src/components/controls';
 import { selectSelectedMeasure, useEditor } from '@/src/context/editor-context';
 
+import { ActionTiles, type TileAction } from './ActionTiles';
 import { MarkTextDialog } from './MarkTextDialog';
 
-interface DetailsCardProps {
+interface DetailTilesProps {
+  leadingActions: readonly TileAction[];
   onOpenTimeSig: () => void;
 }
 
-/** The cue and the time signature of the selected measure. */
-export function DetailsCard({ onOpenTimeSig }: DetailsCardProps): ReactElement {
+/** A compact row that ends with the cue and the time signature of the selected measure. */
+export function DetailTiles({ leadingActions, onOpenTimeSig }: DetailTilesProps): ReactElement {
   const measureIndex = useEditor((state) => state.selectedMeasureIndex);
   const measure = useEditor(selectSelectedMeasure);
   const timeSig = useEditor((state) => getMeasureTimeSig(state.content, measure));
   const applyEdit = useEditor((state) => state.applyEdit);
   const [isTyping, setIsTyping] = useState(false);
 
+  const actions: TileAction[] = [
+    ...leadingActions,
+    { label: 'Cue', icon: MessageSquareText, onPress: () => setIsTyping(true) },
+    {
+      label: timeSig,
+      accessibilityLabel: `Time signature, ${timeSig}`,
+      icon: Metronome,
+      onPress: onOpenTimeSig,
+    },
+  ];
+
   return (
     <>
-      <Card>
-        <Row
-          icon={MessageSquareText}
-          label={measure.cue ? 'Edit cue' : 'Add cue'}
-          description={measure.cue}
-          hasChevron
-          onPress={() => setIsTyping(true)}
-        />
-        <Row
-          icon={Metronome}
-          label="Time signature"
-          trailing={
-            <AppText variant="value" color="accent">
-              {timeSig}
-            </AppText>
-          }
-          hasChevron
-          onPress={onOpenTimeSig}
-        />
-      </Card>
+      <ActionTiles actions={actions} isCompact />
       {isTyping && (
         <MarkTextDialog
           title="Cue"
