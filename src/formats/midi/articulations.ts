@@ -6,6 +6,8 @@ import type { Stroke } from './strokes';
 /** The strokes that are written as one note. */
 export interface StrokeGroup {
   main: Stroke;
+  strokeCount: number;
+  /** The number of strokes that lead into `main`. */
   graceCount: number;
 }
 
@@ -35,12 +37,12 @@ export function listArticulations(
 
   return groups.map(({ main: { piece, velocity, articulation }, graceCount }) => {
     const isAccent = velocity >= normalVelocities[piece] + rules.accentMargin;
+    const isSoft = velocity <= normalVelocities[piece] * rules.ghostRatio;
     if (articulation) return articulation;
+    if (isSoft && (rules.ghostPieces?.includes(piece) ?? true)) return 'ghost';
     if (graceCount > 1) return 'drag';
     if (graceCount === 1) return isAccent ? 'accentedFlam' : 'flam';
-    if (isAccent) return 'accent';
-    const isSoft = velocity <= normalVelocities[piece] * rules.ghostRatio;
-    return isSoft && (rules.ghostPieces?.includes(piece) ?? true) ? 'ghost' : 'normal';
+    return isAccent ? 'accent' : 'normal';
   });
 }
 

@@ -1,5 +1,6 @@
 import { PIECES } from '@/src/chart/kit';
 import { getBeatTicks } from '@/src/chart/slot-grid';
+import { GRACE_COUNTS } from '@/src/engraving/chord/grace-notes';
 import { groupBy } from 'es-toolkit';
 import type { TimedNote } from '../import-measure';
 import type { WarningCollector } from '../import-warnings';
@@ -49,15 +50,16 @@ export function transcribeStrokes(
     ...mergeStrokes(
       group.map(({ stroke }) => stroke),
       ticksPerSecond,
-      warnings,
     ),
   }));
   const articulations = listArticulations(groups, isExact);
-  const notes = groups.map(({ position, main }, index) => ({
-    ...position,
-    piece: main.piece,
-    articulation: articulations[index],
-  }));
+  const notes = groups.map(({ position, main: { piece }, strokeCount }, index) => {
+    const articulation = articulations[index];
+    const mergedCount = strokeCount - 1 - (GRACE_COUNTS[articulation] ?? 0);
+    const noun = `${PIECES[piece].name.toLowerCase()} hit`;
+    warnings.addCount(noun, 'merged with another on the same count', mergedCount);
+    return { ...position, piece, articulation };
+  });
   return { feel, notes };
 }
 
@@ -115,11 +117,7 @@ function attachOrnaments(positionedStrokes: readonly PositionedStroke[]): Positi
 }
 
 /** The loudest of `strokes` is the note, and those that lead into it are its grace notes. */
-function mergeStrokes(
-  strokes: readonly Stroke[],
-  ticksPerSecond: number,
-  warnings: WarningCollector,
-): StrokeGroup {
+function mergeStrokes(strokes: readonly Stroke[], ticksPerSecond: number): StrokeGroup {
   const main = strokes.reduce((loudest, stroke) =>
     stroke.velocity >= loudest.velocity ? stroke : loudest,
   );
@@ -130,10 +128,5 @@ function mergeStrokes(
     .filter(({ tick, velocity }) =>
       main.tick === 0 ? velocity < main.velocity : main.tick - tick >= minLeadTicks,
     ).length;
-  warnings.addCount(
-    `${PIECES[main.piece].name.toLowerCase()} hit`,
-    'merged with another on the same count',
-    strokes.length - 1 - graceCount,
-  );
-  return { main, graceCount };
+  return { main, strokeCount: strokes.length, graceCount };
 }

@@ -111,6 +111,17 @@ describe('transcription of a played file', () => {
     ]);
   });
 
+  it('writes two close soft strokes as one ghost note, not as a flam', () => {
+    const snare = [
+      buildNoteOn(0, SNARE, 120),
+      buildNoteOn(110, SNARE, 33),
+      buildNoteOn(130, SNARE, 34),
+    ];
+    const notes = transcribePiece('snare', [...playHiHat([0, 240]), ...snare]);
+
+    expect(notes.map(({ articulation }) => articulation)).toEqual(['accent', 'ghost']);
+  });
+
   it.each([
     { name: 'a rebound', secondStroke: buildNoteOn(510, SNARE, 20) },
     { name: 'a layered sound', secondStroke: buildNoteOn(480, 40, 100) },
