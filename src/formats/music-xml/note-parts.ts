@@ -52,11 +52,7 @@ export function createNotehead(note: Note): OptionalElement {
   const shape = getNoteheadShape(note);
   const isGhost = note.articulation === 'ghost';
   if (shape === 'oval' && !isGhost) return undefined;
-  return createElement('notehead', NOTEHEAD_VALUES[shape], {
-    ...(isGhost && { parentheses: 'yes' }),
-    // Verovio draws a triangle only from its glyph name.
-    ...(shape === 'triangle' && { smufl: 'noteheadTriangleUpBlack' }),
-  });
+  return createElement('notehead', NOTEHEAD_VALUES[shape], isGhost ? { parentheses: 'yes' } : {});
 }
 
 export function createBeams(beams: readonly BeamState[]): XmlElement[] {
