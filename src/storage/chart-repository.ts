@@ -5,7 +5,7 @@ import { truncateText } from '@/src/chart/text';
 import { createChartRecord, editRecord, type UnreadableChart } from './chart-record';
 import { getTimestamp, type Clock } from './clock';
 import type { FileStore } from './file-store';
-import { createRecordStore, type RecordStore } from './record-store';
+import { createRecordStore, type ContentListener, type RecordStore } from './record-store';
 
 const COPY_SUFFIX = ' copy';
 
@@ -15,13 +15,18 @@ export type ChartLookup =
   | ({ status: 'unreadable' } & UnreadableChart);
 
 /** The user's operations on charts. None throws on a failed save: see `saveFailure`. */
-export interface ChartRepository extends Pick<RecordStore, 'subscribeToChart' | 'flush'> {
+export interface ChartRepository extends Pick<RecordStore, 'flush'> {
   records: RecordStore;
   /** Returns the id of the new chart. */
   createChart(content: ChartContent): string;
   loadChart(id: string): ChartLookup;
   /** Constant time. The save follows within 500 ms. */
   saveContent(id: string, content: ChartContent): void;
+  /**
+   * Reports each replacement or deletion of the content, but not `saveContent`. Reports at once when
+   * one has happened since `loadedContent` was loaded. Returns an unsubscriber.
+   */
+  subscribeToChart(id: string, listener: ContentListener, loadedContent?: ChartContent): () => void;
   renameChart(id: string, title: string): void;
   /** Returns the id of the copy, or undefined when chart `id` is missing or unreadable. */
   duplicateChart(id: string): string | undefined;
@@ -69,24 +74,32 @@ export function createChartRepository({
     return id;
   }
 
+  function loadChart(id: string): ChartLookup {
+    const lookup = records.openRecord(id);
+    if (lookup.status !== 'loaded') return lookup;
+    const { deletedAt, content } = lookup.record;
+    return deletedAt ? { status: 'notFound' } : { status: 'loaded', content };
+  }
+
   return {
     records,
-    subscribeToChart: records.subscribeToChart,
     flush: records.flush,
     createChart: (content) => addChart(content, signedInUserId),
-
-    loadChart(id) {
-      const lookup = records.openRecord(id);
-      if (lookup.status !== 'loaded') return lookup;
-      const { deletedAt, content } = lookup.record;
-      return deletedAt ? { status: 'notFound' } : { status: 'loaded', content };
-    },
+    loadChart,
 
     saveContent(id, content) {
       const lookup = records.openRecord(id);
       if (lookup.status !== 'loaded' || lookup.record.content === content) return;
       records.stageEdit(editRecord(lookup.record, content, getTimestamp(clock)));
       notifyEdit();
+    },
+
+    subscribeToChart(id, listener, loadedContent) {
+      const unsubscribe = records.subscribeToChart(id, listener);
+      const lookup = loadChart(id);
+      const content = lookup.status === 'loaded' ? lookup.content : undefined;
+      if (loadedContent && content !== loadedContent) listener(content);
+      return unsubscribe;
     },
 
     renameChart(id, title) {

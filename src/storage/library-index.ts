@@ -98,7 +98,7 @@ export function createLibraryIndex(
   }
 
   function setEntry(id: string, entry: IndexEntry | undefined): void {
-    const { isLoading, summaries } = store.getState();
+    const { isLoading, summaries, unreadableCharts } = store.getState();
     // Reconciliation replaces entries without publishing them.
     const previous = isLoading
       ? summaries.find((summary) => summary.id === id)
@@ -107,6 +107,10 @@ export function createLibraryIndex(
     hasUnsavedChanges = true;
     if (previous === entry?.summary) return;
     store.setState({ summaries: replaceSummary(summaries, previous, entry?.summary) });
+    // A failed read can be transient.
+    if (unreadableCharts.some((chart) => chart.id === id)) {
+      store.setState({ unreadableCharts: unreadableCharts.filter((chart) => chart.id !== id) });
+    }
   }
 
   function save(): void {

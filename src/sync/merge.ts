@@ -30,8 +30,13 @@ export function mergeStoredWrite(
   version: number,
 ): ChartRecord | undefined {
   if (sent.deletedAt) return undefined;
-  const isUnchanged = !current.deletedAt && isEqual(current.content, sent.content);
-  return { ...rebaseRecord(current, version), syncState: isUnchanged ? 'synced' : 'pending' };
+  const syncState = isSameChange(current, sent) ? 'synced' : 'pending';
+  return { ...rebaseRecord(current, version), syncState };
+}
+
+/** False when the user edited or deleted the chart while `sent` was in flight. */
+export function isSameChange(current: ChartRecord, sent: ChartRecord): boolean {
+  return current.deletedAt === sent.deletedAt && isEqual(current.content, sent.content);
 }
 
 /** Makes the local content a pending change on top of the server's `version`. */

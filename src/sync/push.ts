@@ -4,7 +4,7 @@ import type { WriteResult } from '@/src/api/api-client';
 import { ApiError } from '@/src/api/api-error';
 import type { ChartRecord, SyncError } from '@/src/storage/chart-record';
 
-import { mergeStoredWrite } from './merge';
+import { isSameChange, mergeStoredWrite } from './merge';
 import { applyRemoteChart } from './pull';
 import type { SessionClient } from './session-client';
 import type { SyncRun } from './sync-run';
@@ -49,9 +49,7 @@ async function pushChart(run: SyncRun, id: string): Promise<void> {
   if (client.isClosed() || !current) return;
 
   if (result.status === 'refused') {
-    // A refusal of the content does not apply to a deletion that followed it.
-    const isSuperseded = current.deletedAt !== sent.deletedAt;
-    if (!isSuperseded) records.putRecord({ ...current, syncError: result.syncError });
+    if (isSameChange(current, sent)) records.putRecord({ ...current, syncError: result.syncError });
   } else if (result.status === 'stored') {
     const merged = mergeStoredWrite(current, sent, result.version);
     if (merged) records.putRecord(merged);

@@ -14,6 +14,8 @@ import { deleteSession, readSession, writeSession } from './session-storage';
 export interface SessionManager {
   /** Resolves to undefined while the user is signed out or must sign in again. */
   getClient(): Promise<SessionClient | undefined>;
+  /** Aborts the requests in flight. The next `getClient` restores the saved session. */
+  releaseClient(): void;
   /** Rejects with an ApiError or a StorageError. */
   signIn(googleIdToken: string): Promise<void>;
   /** Works offline. The charts keep their sync state. */
@@ -114,6 +116,11 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
   return {
     getClient,
+
+    releaseClient() {
+      closeClient();
+      restoration = undefined;
+    },
 
     async signIn(googleIdToken) {
       await Promise.all([getClient(), records.loadIndex()]);

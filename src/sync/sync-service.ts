@@ -22,9 +22,9 @@ const EDIT_DEBOUNCE_MS = 5000;
 /** A connection is often not usable at the moment that the system reports it. */
 const RECONNECTION_DEBOUNCE_MS = 1000;
 
-export interface SyncService extends Omit<SessionManager, 'getClient'> {
+export interface SyncService extends Pick<SessionManager, 'signIn' | 'signOut' | 'deleteAccount'> {
   store: AccountStore;
-  /** Syncs once, and from then on after edits. Returns a function that stops the scheduling. */
+  /** Syncs once, and from then on after edits. Returns a function that aborts and stops syncing. */
   start(): () => void;
   /** Resolves when no run is left. A failure is reported in `syncFailure`, not as a rejection. */
   requestSync(): Promise<void>;
@@ -56,8 +56,9 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
   const { repository, fileStore, secretStore, clock, createId, backup } = options;
   const { records } = repository;
   const store = createAccountStore(fileStore, backup !== null);
+  let isStarted = false;
   const scheduler = createSyncScheduler(clock, runSync);
-  const { getClient, ...sessionActions } = createSessionManager({
+  const { getClient, releaseClient, ...sessionActions } = createSessionManager({
     store,
     records,
     secretStore,
@@ -74,7 +75,7 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
 
   async function runSync(): Promise<'finished' | 'failed'> {
     const [client] = await Promise.all([getClient(), records.loadIndex()]);
-    if (!client || client.isClosed()) return 'finished';
+    if (!isStarted || !client || client.isClosed()) return 'finished';
     const run = { client, records, store, createId };
     store.setState({ isSyncing: true });
     try {
@@ -84,7 +85,7 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
       store.saveState({ lastSyncAt: getTimestamp(clock), syncFailure: null });
       return 'finished';
     } catch (error) {
-      if (client.isClosed()) return 'finished';
+      if (client.isClosed() || store.getState().isSessionExpired) return 'finished';
       store.setState({ syncFailure: getSyncFailure(error) });
       return 'failed';
     } finally {
@@ -99,13 +100,16 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     notifyReconnection: () => scheduler.runAfter(RECONNECTION_DEBOUNCE_MS),
 
     start() {
+      isStarted = true;
       const unsubscribe = repository.subscribeToEdits(() => {
         if (getUserId()) scheduler.runAfter(EDIT_DEBOUNCE_MS);
       });
       void scheduler.runNow();
       return () => {
+        isStarted = false;
         unsubscribe();
         scheduler.cancelScheduledRun();
+        releaseClient();
       };
     },
 
@@ -136,7 +140,6 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
           if (version > 0) records.removeRecord(id);
         }
         records.flush();
-        records.saveIndex();
       }
       store.setState({ deletedUserId: null });
     },

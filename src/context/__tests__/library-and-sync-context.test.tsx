@@ -32,7 +32,7 @@ async function renderProviders({ hasBackup = true } = {}) {
     googleSignIn: { requestIdToken: jest.fn() },
   };
   const services = { ...createFakeServices(), backup: hasBackup ? backup : null };
-  const { result } = renderHook(
+  const { result, unmount } = renderHook(
     () => ({
       repository: useRepository(),
       service: useSyncService(),
@@ -52,7 +52,7 @@ async function renderProviders({ hasBackup = true } = {}) {
   if (hasBackup) await act(() => result.current.service.signIn('dev:drummer@example.com'));
   await advanceTime(0);
   connection.requests.length = 0;
-  return { result, services, connection };
+  return { result, unmount, services, connection };
 }
 
 test.each(['inactive', 'background'] as const)(
@@ -78,6 +78,18 @@ test('regaining the network syncs', async () => {
   const { services, connection } = await renderProviders();
   services.network.emitReconnection();
   await advanceTime(1000);
+  expect(connection.requests).toMatchObject([{ method: 'GET' }]);
+});
+
+test('unmounting aborts the run in progress', async () => {
+  const { result, unmount, connection } = await renderProviders();
+  act(() => void result.current.repository.createChart(buildChart()));
+  connection.setFault('stalledResponse');
+  changeAppState('active');
+  await advanceTime(0);
+  unmount();
+  connection.stalledExchanges[0].resume();
+  await advanceTime(60_000);
   expect(connection.requests).toMatchObject([{ method: 'GET' }]);
 });
 

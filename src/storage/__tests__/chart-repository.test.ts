@@ -49,6 +49,22 @@ test("the Editor's own edits are not reported back to it", async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['Renamed', 1],
+  ['Groove', 0],
+])(
+  'a subscriber that loaded the chart before a rename to "%s" gets %i calls',
+  async (title, expectedCount) => {
+    const { repository } = await loadLibrary();
+    const id = repository.createChart(GROOVE);
+    const { content } = repository.loadChart(id) as { content: typeof GROOVE };
+    repository.renameChart(id, title);
+    const listener = jest.fn();
+    repository.subscribeToChart(id, listener, content);
+    expect(listener).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
 test('a duplicate includes unsaved edits', async () => {
   const { repository, fileStore } = await loadLibrary();
   const id = repository.createChart(GROOVE);
@@ -126,4 +142,14 @@ test.each(['read', 'list'])('a failed %s is listed with its cause', async (faile
     isLoading: false,
     unreadableCharts: [{ cause: 'readFailed' }],
   });
+});
+
+test('a chart is no longer listed as unreadable once it has been edited', async () => {
+  const fileStore = createMemoryFileStore();
+  const id = seedChart(fileStore, GROOVE);
+  fileStore.setFault((operation) => operation === 'read');
+  const { repository, getState } = await loadLibrary(fileStore);
+  fileStore.setFault(undefined);
+  repository.renameChart(id, 'Renamed');
+  expect(getState()).toMatchObject({ summaries: [{ id }], unreadableCharts: [] });
 });
