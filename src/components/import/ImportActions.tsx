@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChartContent } from '@/src/chart/model';
+import { Button, Footer } from '@/src/components/controls';
+import { useRepository } from '@/src/context/library-context';
+import { usePreviewPlayback } from '@/src/hooks/usePreviewPlayback';
+import { spacing } from '@/src/theme';
+
+interface ImportActionsProps {
+  content: ChartContent;
+  playbackKey: string;
+  canAdd: boolean;
+}
+
+export function ImportActions({ content, playbackKey, canAdd }: ImportActionsProps): ReactElement {
+  const [isAdded, setIsAdded] = useState(false);
+  const repository = useRepository();
+  const { isPlaying, togglePlayback } = usePreviewPlayback(playbackKey);
+
+  function addChart(): void {
+    setIsAdded(true);
+    router.replace(`/chart/${repository.createChart(content)}`);
+  }
+
+  return (
+    <Footer>
+      <View style={styles.row}>
+        <Button
+          label={isPlaying ? 'Stop' : 'Play'}
+          icon={isPlaying ? CircleStop : CirclePlay}
+          variant="secondary"
+          onPress={() => togglePlayback(content)}
+          style={styles.playButton}
+        />
+        <Button
+          label="Add to library"
+          isDisabled={!canAdd || isAdded}
+          onPress={addChart}
+          style={styles.addButton}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  playButton: { minWidth: 112 },
+  addButton: { flex: 1 },
+});
