@@ -6,6 +6,9 @@ import { renderSvg } from './svg';
 
 export type { PageOptions };
 
+/** Fonts of iOS and Android: printing starts before a linked font has loaded. */
+const FONT_FAMILY = "Charter, 'Noto Serif', serif";
+
 /**
  * Returns one SVG document for each page. Its viewBox is in points, includes the margins, and is as
  * wide as the paper and slightly shorter. Its ink is `currentColor`.
@@ -13,6 +16,6 @@ export type { PageOptions };
 export function renderSvgPages(content: ChartContent, options: PageOptions): string[] {
   const { width, height } = getPageGeometry(options.paperSize);
   return Array.from(layoutPages(content, options), ({ header, systems }) =>
-    renderSvg([header, ...systems], width, height),
+    renderSvg([header, ...systems], { width, height, fontFamily: FONT_FAMILY }),
   );
 }

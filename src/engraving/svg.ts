@@ -11,8 +11,14 @@ export interface Layer {
   readonly staffSpace: number;
 }
 
-/** System fonts only: printing starts before a linked font has loaded. */
-const FONT_FAMILY = "Charter, 'Noto Serif', serif";
+interface SvgOptions {
+  /** The size of the viewBox. */
+  width: number;
+  height: number;
+  fontFamily: string;
+  palette?: Palette;
+}
+
 const INK_COLOR = 'currentColor';
 
 const FONT_STYLE_ATTRIBUTES: Readonly<Record<TextItem['fontStyle'], string>> = {
@@ -26,11 +32,9 @@ export const INVALID_XML_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
 export function renderSvg(
   layers: readonly Layer[],
-  width: number,
-  height: number,
-  palette: Palette = {},
+  { width, height, fontFamily, palette = {} }: SvgOptions,
 ): string {
-  let svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="${FONT_FAMILY}">`;
+  let svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="${fontFamily}">`;
   for (const layer of layers) svg += renderLayer(layer, palette);
   return `${svg}</svg>`;
 }

@@ -1,5 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
 import { listHairpinSpans } from '@/src/chart/hairpin-spans';
 import type { ChartContent } from '@/src/chart/model';
+import { getMeasureTicks, TICKS_PER_QUARTER } from '@/src/chart/slot-grid';
 import { getMeasureTimeSig } from '@/src/chart/time-signatures';
 
 import type { Palette } from './display-list';
@@ -13,6 +16,8 @@ export const THUMBNAIL_HEIGHT = 12;
 
 const STAFF_Y = 7.1;
 const PADDING = 0.1;
+/** Keeps an excerpt of a beat or two from being stretched across the whole width. */
+const MAX_WIDTH_PER_TICK = 24 / TICKS_PER_QUARTER;
 
 interface ThumbnailOptions {
   startMeasureIndex: number;
@@ -21,6 +26,8 @@ interface ThumbnailOptions {
   /** In staff spaces. */
   width: number;
   palette?: Palette;
+  /** The font of stickings. */
+  fontFamily?: string;
 }
 
 interface Thumbnail {
@@ -31,16 +38,19 @@ interface Thumbnail {
 
 /** Renders a range of measures as one system, without the text and brackets above the staff. */
 export function renderThumbnail(content: ChartContent, options: ThumbnailOptions): Thumbnail {
-  const { width, palette } = options;
-  const { items, scale, staffY, measures } = fitSystem(createExcerpt(content, options), {
+  const { width, palette, fontFamily = 'sans-serif' } = options;
+  const excerpt = createExcerpt(content, options);
+  const durationTicks = sumBy(excerpt.staffMeasures, ({ timeSig }) => getMeasureTicks(timeSig));
+  const { items, scale, staffY, measures } = fitSystem(excerpt, {
     width,
     height: THUMBNAIL_HEIGHT,
-    preferredWidth: width,
+    preferredWidth: Math.min(width, durationTicks * MAX_WIDTH_PER_TICK),
     preferredStaffY: STAFF_Y,
     padding: PADDING,
   });
   const layer = { items, x: 0, y: staffY, staffSpace: scale };
-  return { svg: renderSvg([layer], width, THUMBNAIL_HEIGHT, palette), measures };
+  const svg = renderSvg([layer], { width, height: THUMBNAIL_HEIGHT, fontFamily, palette });
+  return { svg, measures };
 }
 
 function createExcerpt(

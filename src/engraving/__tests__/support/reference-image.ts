@@ -43,8 +43,11 @@ export async function countChangedPixels(name: string, picture: Picture): Promis
     canvasKit,
     canvasKit.MakeImageFromEncoded(readFileSync(referencePath))!,
   );
-  const sizeDifference = Math.abs(actual.length - expected.length);
-  return actual.filter((pixel, index) => pixel !== expected[index]).length + sizeDifference;
+  let changedCount = Math.max(0, expected.length - actual.length);
+  for (let index = 0; index < actual.length; index++) {
+    if (actual[index] !== expected[index]) changedCount++;
+  }
+  return changedCount;
 }
 
 function rasterizePicture(
