@@ -60,7 +60,9 @@ export function Overlay({ isOpen, onClose, children }: OverlayProps): ReactEleme
 
   return (
     <Portal>
+      {/* The portal host renders its nodes as a list without keys. */}
       <View
+        key={id}
         role="dialog"
         aria-modal={isTopmost}
         aria-hidden={!isTopmost}

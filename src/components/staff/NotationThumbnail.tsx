@@ -36,6 +36,7 @@ export function NotationThumbnail({
       measureCount,
       width: size.width / staffSpace,
       palette: NOTATION_PALETTE,
+      fontFamily: fonts.regular,
     });
 
   return (
@@ -57,7 +58,6 @@ export function NotationThumbnail({
           width={size.width}
           height={height}
           color={colors[color]}
-          fontFamily={fonts.regular}
           style={styles.notation}
         />
       )}

@@ -69,6 +69,7 @@ function StaffViewport({
     isEditing,
   });
   const { scrollRef, handleScroll, scrollY, steppedScrollY, turnPage } = useStaffScroll({
+    content,
     layout,
     staffSpace,
     viewportHeight: size.height,

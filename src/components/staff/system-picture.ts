@@ -9,12 +9,11 @@ import {
 
 import type { DisplayItem, TextItem } from '@/src/engraving/display-list';
 import { mergePaths, PATH_UNITS_PER_SPACE } from '@/src/engraving/path-data';
+import { ANCHOR_FRACTIONS } from '@/src/engraving/text';
 import { colors } from '@/src/theme';
 
 import { NOTATION_PALETTE } from './notation-palette';
 
-/** The fraction of a text's width that lies left of its x. */
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 /** The engraver has already wrapped the text. */
 const UNLIMITED_WIDTH = 1e6;
 

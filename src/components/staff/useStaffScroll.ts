@@ -11,14 +11,22 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { MeasureRange } from '@/src/chart/measure-range';
+import type { ChartContent } from '@/src/chart/model';
+import { listRepeats } from '@/src/chart/repeats';
 import type { ScreenLayout } from '@/src/engraving/screen-layout';
 
-import { getPageTurnOffset, getRevealOffset, type PageDirection } from './scroll-offsets';
+import {
+  getFollowOffset,
+  getPageTurnOffset,
+  getRevealOffset,
+  type PageDirection,
+} from './scroll-offsets';
 
 /** The set of drawn systems is updated each time the scroll offset crosses a multiple of this. */
 export const SCROLL_STEP = 100;
 
 interface StaffScrollOptions {
+  content: ChartContent;
   layout: ScreenLayout;
   staffSpace: number;
   viewportHeight: number;
@@ -39,6 +47,7 @@ interface StaffScroll {
 
 /** Tracks the scroll offset, and keeps the selected or playing measure in view. */
 export function useStaffScroll({
+  content,
   layout,
   staffSpace,
   viewportHeight,
@@ -74,14 +83,19 @@ export function useStaffScroll({
     scrollRef.current?.scrollTo({ y: offset * staffSpace, animated: isNear && !isMotionReduced });
   }
 
-  const revealMeasure = useEffectEvent(
-    (measureIndex: number | undefined, shouldAlignTop = false): void => {
-      if (measureIndex === undefined) return;
-      const system = layout.systems.at(layout.findSystemIndex(measureIndex));
-      if (system)
-        scrollToOffset(shouldAlignTop ? system.y : getRevealOffset(system, getViewport()));
-    },
-  );
+  const revealMeasure = useEffectEvent((measureIndex: number | undefined): void => {
+    if (measureIndex === undefined) return;
+    const system = layout.systems.at(layout.findSystemIndex(measureIndex));
+    if (system) scrollToOffset(getRevealOffset(system, getViewport()));
+  });
+
+  const followPlayback = useEffectEvent((measureIndex: number | undefined): void => {
+    // After a live edit, the playhead can briefly be past the last measure.
+    if (measureIndex === undefined || measureIndex >= content.measureOrder.length) return;
+    scrollToOffset(
+      getFollowOffset(layout, listRepeats(content), measureIndex, getViewport().height),
+    );
+  });
 
   const shouldShowSelection = playingMeasureIndex === undefined && !isReading;
   const startIndex = selection?.startIndex;
@@ -90,7 +104,7 @@ export function useStaffScroll({
   // One effect for each end, so that extending a range reveals the end that moved.
   useEffect(() => revealMeasure(startIndex), [startIndex]);
   useEffect(() => revealMeasure(endIndex), [endIndex]);
-  useEffect(() => revealMeasure(playingMeasureIndex, true), [playingMeasureIndex]);
+  useEffect(() => followPlayback(playingMeasureIndex), [playingMeasureIndex]);
 
   const revealSelection = useEffectEvent(() => revealMeasure(endIndex));
   useEffect(() => {

@@ -14,7 +14,7 @@ async function renderLibrary(titles = []) {
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 async function typeText(label, text) {

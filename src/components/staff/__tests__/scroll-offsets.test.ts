@@ -1,4 +1,4 @@
-import { getPageTurnOffset, getRevealOffset } from '../scroll-offsets';
+import { getFollowOffset, getPageTurnOffset, getRevealOffset } from '../scroll-offsets';
 
 const SYSTEMS = [0, 15, 30, 45, 60].map((y) => ({ y, height: 15 }));
 
@@ -9,6 +9,23 @@ describe('getRevealOffset', () => {
     ['scrolls down just far enough for a system below', 3, 20],
   ])('%s', (_name, systemIndex, expectedOffset) => {
     expect(getRevealOffset(SYSTEMS[systemIndex], { y: 10, height: 40 })).toBe(expectedOffset);
+  });
+});
+
+describe('getFollowOffset', () => {
+  const layout = { systems: SYSTEMS, findSystemIndex: (measureIndex) => measureIndex };
+  const repeats = [{ startIndex: 1, endIndex: 2 }];
+
+  it('puts the playing system at the top', () => {
+    expect(getFollowOffset(layout, repeats, 3, 45)).toBe(45);
+  });
+
+  it('keeps the start of the playing repeat in view', () => {
+    expect(getFollowOffset(layout, repeats, 2, 45)).toBe(15);
+  });
+
+  it('scrolls through a repeat that would hide the system after it', () => {
+    expect(getFollowOffset(layout, repeats, 2, 40)).toBe(30);
   });
 });
 
