@@ -7,6 +7,9 @@ import type { ScreenLayout } from '@/src/engraving/screen-layout';
 /** Points between the viewport's sides and the staff. */
 export const STAFF_MARGIN = 10;
 
+/** Staff spaces of a measure's frame above the top line: stems and accents, but no section name. */
+const FRAME_ASCENT = 7;
+
 // All coordinates are points within the scrolling content.
 
 export interface PositionedSystem {
@@ -50,14 +53,15 @@ export function getStaffGeometry(
       staffY: y + drawing.staffY * staffSpace,
       scale: (drawing.scale * staffSpace) / PATH_UNITS_PER_SPACE,
     });
+    const frameInset = Math.max(0, drawing.staffY - FRAME_ASCENT * drawing.scale) * staffSpace;
     for (const { measureIndex, left, right, slotXs } of drawing.measures) {
       geometry.frames.push({
         measureIndex,
         rect: {
           x: STAFF_MARGIN + left * staffSpace,
-          y,
+          y: y + frameInset,
           width: (right - left) * staffSpace,
-          height,
+          height: height - frameInset,
         },
         slotXs: slotXs.map((x) => STAFF_MARGIN + x * staffSpace),
       });
