@@ -31,7 +31,9 @@ export function BackupSection(): ReactElement {
             </AppText>
           }
         />
-        <Row icon={SYNC_BADGES.synced.Icon} label={`${formatCount(synced, 'chart')} synced`} />
+        {synced > 0 && (
+          <Row icon={SYNC_BADGES.synced.Icon} label={`${formatCount(synced, 'chart')} synced`} />
+        )}
         {pending > 0 && (
           <Row
             icon={SYNC_BADGES.pending.Icon}

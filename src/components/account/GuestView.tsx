@@ -13,12 +13,12 @@ const BACKUP_FACTS = [
   {
     icon: History,
     label: 'Safe if you lose your phone',
-    description: 'Sign in on the next one and your charts come back.',
+    description: 'Sign in on a new one to get them back.',
   },
   {
     icon: TabletSmartphone,
     label: 'The same on every device',
-    description: 'Write on your phone, read from your tablet at the gig.',
+    description: 'Write on a phone, play from a tablet.',
   },
   {
     icon: WifiOff,

@@ -28,7 +28,7 @@ export function UploadOfferDialog({ chartCount, onClose }: UploadOfferDialogProp
   return (
     <Dialog
       title={`Back up ${formatCount(chartCount, 'chart')}?`}
-      message="Add what is already on this device to your backup. New charts are backed up either way."
+      message="This adds what is already on this device to your backup. Charts you create from now on are backed up either way."
       onClose={() => answerOffer(false)}
     >
       {acceptance.errorMessage !== null && (

@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button } from '@/src/components/controls';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Conflict, ConflictChoice } from '@/src/sync/conflicts';
+import { spacing } from '@/src/theme';
 
 import { diffCharts, listDifferingIndexes, SIDES, type Side } from './chart-diff';
 import { describeDiff } from './descriptions';
@@ -18,6 +21,8 @@ interface EditConflictProps {
 /** Both devices edited the chart. */
 export function EditConflict({ versions, onChoose }: EditConflictProps): ReactElement {
   const [requestedIndex, setRequestedIndex] = useState(0);
+  const { isLandscape, isTablet } = useScreenLayout();
+  const isSideBySide = isLandscape && !isTablet;
   const { mine, theirs } = versions;
   const diff = diffCharts(mine.content, theirs.content);
   const excerpts = listExcerpts(diff.measures, {
@@ -35,17 +40,36 @@ export function EditConflict({ versions, onChoose }: EditConflictProps): ReactEl
       {excerpts.length > 1 && (
         <ExcerptPager index={excerptIndex} count={excerpts.length} onChange={setRequestedIndex} />
       )}
-      {SIDES.map((side) => (
-        <VersionCard key={side} side={side} updatedAt={versions[side].updatedAt}>
-          <VersionExcerpt
-            content={versions[side].content}
-            range={excerpts[excerptIndex][side]}
-            differingIndexes={listDifferingIndexes(diff, side)}
-            differingSettingKeys={diff.settingKeys}
-          />
-          <Button label={`Keep ${side}`} variant="secondary" onPress={() => onChoose(side)} />
-        </VersionCard>
-      ))}
+      <View style={[styles.versions, isSideBySide && styles.row]}>
+        {SIDES.map((side) => (
+          <VersionCard
+            key={side}
+            side={side}
+            updatedAt={versions[side].updatedAt}
+            style={isSideBySide && styles.column}
+          >
+            <VersionExcerpt
+              content={versions[side].content}
+              range={excerpts[excerptIndex][side]}
+              differingIndexes={listDifferingIndexes(diff, side)}
+              differingSettingKeys={diff.settingKeys}
+            />
+            <Button
+              label={`Keep ${side}`}
+              variant="secondary"
+              onPress={() => onChoose(side)}
+              style={styles.choice}
+            />
+          </VersionCard>
+        ))}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  versions: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  choice: { marginTop: 'auto' },
+});

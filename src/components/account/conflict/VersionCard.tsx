@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/src/components/controls';
 import { formatRelativeTime } from '@/src/components/relative-time';
@@ -13,12 +13,13 @@ const TITLES: Record<Side, string> = { mine: 'This device', theirs: 'Other devic
 interface VersionCardProps extends PropsWithChildren {
   side: Side;
   updatedAt: string;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function VersionCard({ side, updatedAt, children }: VersionCardProps): ReactElement {
+export function VersionCard({ side, updatedAt, style, children }: VersionCardProps): ReactElement {
   const nowMs = useCurrentTime();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]}>
       <View style={styles.header}>
         <AppText role="heading" variant="heading">
           {TITLES[side]}
