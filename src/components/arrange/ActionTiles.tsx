@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText, useToast } from '@/src/components/controls';
+import { AppText } from '@/src/components/controls';
 import { colors, opacities, radii, sizes, spacing } from '@/src/theme';
 
 export interface TileAction {
@@ -12,7 +12,7 @@ export interface TileAction {
   icon: LucideIcon;
   onPress: () => void;
   isDestructive?: boolean;
-  /** Disables the tile; a tap on it shows this text. */
+  /** Disables the tile, and is its hint for screen readers. */
   disabledReason?: string;
 }
 
@@ -46,14 +46,13 @@ function ActionTile({
   disabledReason,
   isCompact,
 }: ActionTileProps): ReactElement {
-  const showToast = useToast();
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel ?? label}
-      aria-disabled={disabledReason !== undefined}
+      disabled={disabledReason !== undefined}
       accessibilityHint={disabledReason}
-      onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.tile,
         isCompact && styles.compact,

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatRange } from '@/src/chart/measure-range';
-import { Banner, Section, Sheet, SheetBody } from '@/src/components/controls';
+import { Section, Sheet, SheetBody } from '@/src/components/controls';
 import { useSelectedRange } from '@/src/context/editor-context';
 import { spacing } from '@/src/theme';
 
@@ -12,6 +12,7 @@ import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
 import { DetailTiles } from './DetailTiles';
 import { DynamicsCard } from './DynamicsCard';
 import { EditSheetHeader } from './EditSheetHeader';
+import { LimitBanner } from './LimitBanner';
 import { RepeatCard } from './RepeatCard';
 import { SectionChips } from './SectionChips';
 import { useMeasureActions } from './useMeasureActions';
@@ -52,7 +53,6 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
   const range = useSelectedRange();
   const actions = useMeasureActions(onClose);
   const maxHeight = Math.max(MIN_HEIGHT, useWindowDimensions().height - STAFF_CLEARANCE);
-  const limitMessage = actions.insert.disabledReason;
   const reorder = {
     label: 'Reorder',
     icon: ArrowUpDown,
@@ -72,7 +72,7 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
             leadingActions={[actions.copy, actions.paste]}
             onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })}
           />
-          {limitMessage && <Banner tone="info" message={limitMessage} />}
+          <LimitBanner actions={[actions.insert, actions.paste]} />
         </View>
         <Section label="Repeat">
           <RepeatCard />

@@ -15,6 +15,7 @@ import { colors, sizes, spacing } from '@/src/theme';
 import { ActionTiles, type TileAction } from './ActionTiles';
 import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
 import { HAIRPIN_ICONS, HAIRPIN_TYPES } from './hairpin-drafts';
+import { LimitBanner } from './LimitBanner';
 import { HAIRPIN_NAMES } from './messages';
 import { RangeSteppers } from './RangeSteppers';
 import { useMeasureActions } from './useMeasureActions';
@@ -78,6 +79,7 @@ function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElemen
         <AppText variant="description" color="textSecondary" style={styles.hint}>
           Tap a measure on the staff to select up to it.
         </AppText>
+        <LimitBanner actions={[actions.pasteOver, actions.duplicate]} />
         <ActionTiles actions={[actions.copy, actions.pasteOver, actions.duplicate]} />
         <ActionTiles actions={[repeat, ...hairpins]} />
         <ActionTiles actions={[timeSig, actions.clear, actions.delete]} />

@@ -1,0 +1,43 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { ChartContent } from '@/src/chart/model';
+
+import { getMeasureHeading } from './editor';
+import { readChartRecord } from './storage';
+import { tapButton } from './touch';
+
+/** Opens the measure menu and taps one of its buttons. */
+export async function tapMeasureAction(page: Page, name: string | RegExp): Promise<void> {
+  await tapButton(page, 'Measure menu');
+  await tapButton(page, name);
+}
+
+export async function nameSection(page: Page, name: string): Promise<void> {
+  await tapButton(page, 'Measure menu');
+  await page.getByRole('radio', { name, exact: true }).tap();
+}
+
+/** Takes measure numbers, which must both be visible on the staff. */
+export async function selectRange(
+  page: Page,
+  firstNumber: number,
+  lastNumber: number,
+): Promise<void> {
+  await tapButton(page, `Measure ${firstNumber}`);
+  await getMeasureHeading(page).tap();
+  await tapButton(page, `Measure ${lastNumber}`);
+}
+
+/** Waits until `select` of the saved content equals `expected`. */
+export async function expectSaved<Value>(
+  page: Page,
+  chartId: string,
+  select: (content: ChartContent) => Value,
+  expected: Value,
+): Promise<void> {
+  const readSelection = async (): Promise<unknown> => {
+    const record = await readChartRecord(page, chartId);
+    return record && select(record.content);
+  };
+  await expect.poll(readSelection).toEqual(expected);
+}
