@@ -11,8 +11,11 @@ const IDLE_TIMEOUT_MS = 60_000;
 export interface AudioSession {
   /** Starts decoding the samples. A failure is retried, and reported, by `activate`. */
   preloadSamples(): void;
-  /** Resolves once sound can be scheduled. */
-  activate(): Promise<Sampler>;
+  /**
+   * Calls `onReady` once sound can be scheduled. On a running context the call is synchronous, so
+   * the sound of a tap does not wait for the render that the tap causes.
+   */
+  activate(onReady: (sampler: Sampler) => void): Promise<void>;
   /** Lets sounding voices ring out, and suspends the context after a timeout. */
   markIdle(): void;
   fadeOutVoices(): void;
@@ -47,12 +50,13 @@ export function createAudioSession(output: AudioOutput): AudioSession {
 
   return {
     preloadSamples: () => void loadSampler().catch(noop),
-    async activate() {
+    async activate(onReady) {
       suspendAfterTimeout.cancel();
       const context = output.getContext();
+      if (isActive && sampler && context.state === 'running') return onReady(sampler);
       isActive = true;
       const [loadedSampler] = await Promise.all([loadSampler(), context.resume()]);
-      return loadedSampler;
+      onReady(loadedSampler);
     },
     markIdle() {
       if (isActive) suspendAfterTimeout();

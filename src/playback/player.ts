@@ -135,22 +135,27 @@ export function createPlayer(output: AudioOutput): Player {
     const status = source.countInBars > 0 ? 'countingIn' : 'playing';
     store.setState({ sourceKey, status, measureIndex: source.startMeasureIndex });
     try {
-      const sampler = await session.activate();
-      if (requestId !== latestRequestId) return;
-      runScheduler(createScheduler(source, sampler, output.getContext().currentTime));
+      await session.activate((sampler) => {
+        if (requestId !== latestRequestId) return;
+        runScheduler(createScheduler(source, sampler, output.getContext().currentTime));
+      });
     } catch {
       if (requestId === latestRequestId) failPlayback();
     }
   }
 
-  async function playNote(piece: Piece, articulation: Articulation): Promise<void> {
+  function previewNote(piece: Piece, articulation: Articulation): void {
     if (isRunning(store.getState().status)) return;
     const requestId = ++latestRequestId;
-    const activation = session.activate();
+    const activation = session.activate((sampler) => {
+      if (requestId !== latestRequestId) return;
+      listPreviewHits(piece, articulation, output.getContext().currentTime).forEach(
+        sampler.playHit,
+      );
+    });
+    // Editing works without sound; Play is what reports an audio failure.
+    activation.catch(noop);
     session.markIdle();
-    const sampler = await activation;
-    if (requestId !== latestRequestId) return;
-    listPreviewHits(piece, articulation, output.getContext().currentTime).forEach(sampler.playHit);
   }
 
   return {
@@ -160,8 +165,7 @@ export function createPlayer(output: AudioOutput): Player {
     play,
     stop,
     suspend,
-    // Writing goes on without sound; Play is what reports an audio failure.
-    previewNote: (piece, articulation) => void playNote(piece, articulation).catch(noop),
+    previewNote,
   };
 }
 

@@ -31,7 +31,7 @@ export function TimekeepingSection(): ReactElement {
         <SwitchRow
           icon={CirclePause}
           label="Gap training"
-          description="Keep time while the sound drops out"
+          description="Keep time through silence"
           isOn={gap !== null}
           onChange={(isOn) => updateSettings({ gap: isOn ? DEFAULT_GAP : null })}
         />

@@ -50,7 +50,7 @@ export function DisplayButton(): ReactElement {
             <SwitchRow
               icon={FoldHorizontal}
               label="Compact"
-              description="Shortens repeated and empty measures"
+              description="Shortens repeats and rests"
               isOn={isCompact}
               onChange={(isOn) => updateSettings({ isCompact: isOn })}
             />

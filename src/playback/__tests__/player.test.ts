@@ -72,6 +72,12 @@ describe('play', () => {
     expect(audio.startedSources[0].startSeconds).toBeLessThan(0.1);
   });
 
+  it('schedules synchronously once the context is running', async () => {
+    await playChart([{}]);
+    void playChart([{ kick: 'x' }]);
+    expect(listSampleNames()).toEqual(['kick-medium-1']);
+  });
+
   it('loads the samples again after a failure', async () => {
     audio.isFailing = true;
     await playChart([{ kick: 'x' }]);
