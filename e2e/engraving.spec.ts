@@ -38,14 +38,12 @@ async function showFirstPage(page: Page, content: ChartContent) {
 }
 
 function listTextBounds(page: Page): Promise<(Bounds & { text: string })[]> {
-  return page
-    .locator('text')
-    .evaluateAll((elements) =>
-      elements.map((element) => ({
-        ...element.getBoundingClientRect().toJSON(),
-        text: element.textContent,
-      })),
-    );
+  return page.locator('text').evaluateAll((elements) =>
+    elements.map((element) => ({
+      ...element.getBoundingClientRect().toJSON(),
+      text: element.textContent,
+    })),
+  );
 }
 
 function areOverlapping(a: Bounds, b: Bounds) {

@@ -14,7 +14,7 @@ import type { PdfState } from './usePdfExport';
 const DISK_FULL_FAILURE = {
   icon: HardDrive,
   title: getNoSpaceMessage('PDF'),
-  message: 'Free up some storage on this device, then retry.',
+  message: 'Free up some storage, then retry.',
 };
 
 const OTHER_FAILURE = {

@@ -8,7 +8,7 @@ export const PAGE_OPTIONS = [
   {
     key: 'isCompact',
     label: 'Compact',
-    description: 'Shortens repeated and empty measures',
+    description: 'Shortens repeats and rests',
     icon: FoldHorizontal,
   },
   { key: 'showCounts', label: 'Counts', description: '“1 e & a” under the notes', icon: Hash },

@@ -17,6 +17,7 @@ import { useBackButton } from '@/src/hooks/useBackButton';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { sizes, spacing } from '@/src/theme';
 
+import { ImportActions } from './ImportActions';
 import { ImportTempo } from './ImportTempo';
 import { ImportWarnings } from './ImportWarnings';
 

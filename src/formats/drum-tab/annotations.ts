@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit';
 import type { WarningCollector } from '../import-warnings';
-import { parseTitleHeader } from './headers';
+import { countWords, parseTitleHeader } from './headers';
 import { parseHeading, type Heading } from './headings';
 import type { TabDocument, TabSystem } from './systems';
 
 /** A name that starts further than this from a system's first note is about one measure. */
 const MAX_SECTION_INDENT = 4;
+const MAX_CUE_LINE_COUNT = 3;
 
 /** Directions that change what is played, but that tabs write too freely to apply. */
 const UNAPPLIED_DIRECTIONS: readonly { pattern: RegExp; message: string }[] = [
@@ -60,11 +61,22 @@ function extractTitle(lines: string[]): { title: string | undefined; remainingLi
   const firstIndex = lines.findIndex((line) => /\p{L}/u.test(line));
   const firstLine = lines[firstIndex] ?? '';
   const heading = parseHeading(firstLine);
-  if (!heading || heading.isSection || heading.repeatCount || /[.:]$/.test(firstLine)) {
+  const remainingLines = lines.slice(firstIndex + 1);
+  if (!heading || /[.:]$/.test(firstLine) || !isTitle(heading, remainingLines)) {
     return { title: undefined, remainingLines: lines };
   }
   const remark = heading.remark && ` (${heading.remark})`;
-  return { title: heading.text + remark, remainingLines: lines.slice(firstIndex + 1) };
+  return { title: heading.text + remark, remainingLines };
+}
+
+/** A title can hold a section word, as in "Over the Bridge", when a section name follows it. */
+function isTitle(
+  { text, isSection, repeatCount }: Heading,
+  laterLines: readonly string[],
+): boolean {
+  if (repeatCount !== undefined) return false;
+  if (!isSection) return true;
+  return countWords(text) >= 3 && laterLines.some((line) => parseHeading(line)?.isSection);
 }
 
 function readSystemAnnotations(
@@ -74,7 +86,9 @@ function readSystemAnnotations(
 ): SystemAnnotations {
   const lineHeadings = lines.map(parseHeading);
   const headings = compact(lineHeadings);
-  const adjacentHeadings = compact(lineHeadings.slice(lines.lastIndexOf('') + 1).slice(-3));
+  const adjacentHeadings = compact(
+    lineHeadings.slice(lines.lastIndexOf('') + 1).slice(-MAX_CUE_LINE_COUNT),
+  );
   const maxSectionColumn = rows[0].cells[0].startColumn + MAX_SECTION_INDENT;
 
   const section =

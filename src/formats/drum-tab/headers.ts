@@ -1,6 +1,6 @@
 import type { Meter } from '../import-meter';
 
-/** Longer lines are prose. The limit also bounds the work of every pattern that reads text. */
+/** A longer line is prose, never a heading or a legend entry. */
 export const MAX_TEXT_LINE_LENGTH = 200;
 
 const TITLE_HEADER = /^\W{0,4}(?:song|title|track|name|song name|song title) {0,20}[:=–—-](.+)/i;

@@ -1,7 +1,7 @@
+import { MAX_TEXT_LINE_LENGTH } from './headers';
 import { identifyDescription, identifyLabel, type Instrument } from './instruments';
 
 const SEPARATOR = /[=:|]| - /;
-const MAX_LINE_LENGTH = 200;
 /** Legends also explain these as note symbols ("b = bell"), which must not rename the row. */
 const NOTE_SYMBOL_LABEL = /^[bBcCrRsSf]$/;
 
@@ -31,7 +31,7 @@ export function findInstrument(label: string, legend: Legend): Instrument | unde
 }
 
 function listEntries(line: string): [label: string, description: string][] {
-  if (line.length > MAX_LINE_LENGTH || !SEPARATOR.test(line)) return [];
+  if (line.length > MAX_TEXT_LINE_LENGTH || !SEPARATOR.test(line)) return [];
   const parts = line.split(SEPARATOR).map((part) => part.trim());
 
   if (parts.length === 2 && parts[0].includes(',')) {

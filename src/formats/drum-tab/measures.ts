@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { MeasureDraft } from '../import-chart';
 import { assertMeasureCount } from '../import-limits';
-import { findMostFrequent, type Meter } from '../import-meter';
+import { findMostFrequent, getMeterTicks, type Meter } from '../import-meter';
 import type { WarningCollector } from '../import-warnings';
 import { readBarTiming } from './bar-timing';
 import { isColumnEmpty, type TabBar } from './bars';
@@ -24,17 +24,17 @@ export function readMeasures(
   const measuresByBar: MeasureDraft[][] = [];
   // Many tabs count only their first bar, so a count also applies to later bars of that width.
   const countTextsByWidth = new Map<number, string>();
-  let statedMeter = DEFAULT_METER;
+  const openingMeter = findStatedMeter(systems[0]) ?? DEFAULT_METER;
+  let statedMeter = openingMeter;
   let measures: MeasureDraft[] = [];
   let measureCount = 0;
 
   for (const system of systems) {
-    const newMeter = system.linesAbove.map(parseMeter).findLast(Boolean);
+    const newMeter = findStatedMeter(system);
     if (newMeter) countTextsByWidth.clear();
     statedMeter = newMeter ?? statedMeter;
     const rowVoices = system.rows.map((row) => ({ label: row.label, voice: voices.get(row) }));
     const context = {
-      meter: forcedMeter ?? statedMeter,
       isMeterForced: forcedMeter !== undefined,
       commonWidth,
       isSystemPadded: system.bars.every((bar) => isColumnEmpty(bar, 0)),
@@ -44,7 +44,8 @@ export function readMeasures(
       if (bar.countText.trim() !== '') countTextsByWidth.set(bar.width, bar.countText);
       if (!isMeasureRepeatSign(bar) || measures.length === 0) {
         const countText = countTextsByWidth.get(bar.width) ?? '';
-        const timing = readBarTiming({ ...bar, countText }, context, warnings);
+        const meter = forcedMeter ?? getBarMeter(bar, statedMeter, openingMeter, commonWidth);
+        const timing = readBarTiming({ ...bar, countText }, { ...context, meter }, warnings);
         measures = readBarNotes(bar, timing, rowVoices, warnings);
       }
       if (hasUnevenRows(bar)) {
@@ -59,6 +60,21 @@ export function readMeasures(
     });
   }
   return measuresByBar;
+}
+
+function findStatedMeter({ linesAbove }: AnnotatedSystem): Meter | undefined {
+  return linesAbove.map(parseMeter).findLast(Boolean);
+}
+
+/** Tabs mark a half measure ("2/4") but rarely the return, which the usual width shows. */
+function getBarMeter(
+  bar: TabBar,
+  statedMeter: Meter,
+  openingMeter: Meter,
+  commonWidth: number,
+): Meter {
+  const isHalfMeasure = getMeterTicks(statedMeter) * 2 === getMeterTicks(openingMeter);
+  return isHalfMeasure && bar.width === commonWidth ? openingMeter : statedMeter;
 }
 
 function isMeasureRepeatSign({ rowTexts }: TabBar): boolean {

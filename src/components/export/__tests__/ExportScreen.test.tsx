@@ -34,13 +34,17 @@ async function pressControl(role: 'button' | 'radio', name: string) {
 }
 
 function layOutPreview() {
-  fireEvent(screen.getByLabelText('PDF preview'), 'layout', { nativeEvent: { layout: { width: 358, height: 560 } } });
+  fireEvent(screen.getByLabelText('PDF preview'), 'layout', {
+    nativeEvent: { layout: { width: 358, height: 560 } },
+  });
 }
 
 beforeEach(() => {
   services = createFakeServices();
   setRegion('DE');
-  jest.spyOn(View.prototype, 'measureInWindow').mockImplementation((callback) => callback(16, 760, 358, 50));
+  jest
+    .spyOn(View.prototype, 'measureInWindow')
+    .mockImplementation((callback) => callback(16, 760, 358, 50));
 });
 
 describe('Export screen', () => {
@@ -80,7 +84,9 @@ describe('Export screen', () => {
 
   it('ignores a PDF that finishes after the paper size has changed', async () => {
     const staleFile = services.exporter.createFile('Funk 1-2.pdf', 'A4 pages');
-    jest.spyOn(services.exporter, 'createPdf').mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000, staleFile)));
+    jest
+      .spyOn(services.exporter, 'createPdf')
+      .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000, staleFile)));
     await openExport();
     await pressControl('radio', 'Letter');
     await advanceTime(5000);
@@ -121,7 +127,9 @@ describe('Export screen', () => {
   });
 
   it('opens one share sheet at a time', async () => {
-    const shareFile = jest.spyOn(services.exporter, 'shareFile').mockReturnValue(new Promise(() => {}));
+    const shareFile = jest
+      .spyOn(services.exporter, 'shareFile')
+      .mockReturnValue(new Promise(() => {}));
     await openExport();
     await pressControl('button', 'Share');
     await pressControl('button', 'Share');

@@ -15,6 +15,7 @@ describe('headers', () => {
     [['Artist: The Rests', 'Song: Long Way', '', ROW], 'Long Way'],
     [['TITLE - Long Way', ROW], 'Long Way'],
     [['** Long Way (live) **', '', 'Intro', ROW], 'Long Way (live)'],
+    [['Over the Bridge', '', 'Intro', ROW], 'Over the Bridge'],
     [['Intro', ROW], 'Imported chart'],
     [['Song: Bridge 4x4', ROW], 'Bridge 4x4'],
   ])('takes the title from %j', (lines, title) => {

@@ -137,6 +137,15 @@ describe('stated time signatures', () => {
     },
   );
 
+  it('returns to the opening time signature after a half measure', () => {
+    const { content } = importLines('S|o-------|', '', '  2/4', 'S|o---|o-------|');
+    expect(listMeasures(content).map(({ timeSig }) => timeSig)).toEqual([
+      undefined,
+      '2/4',
+      undefined,
+    ]);
+  });
+
   it('applies a change from its system on', () => {
     const { content } = importLines('S|o---|o---|', '', 'Bridge 3/4', TWELVE_COLUMNS);
     expect(listMeasures(content)[2]).toMatchObject({ timeSig: '3/4', section: 'Bridge' });
