@@ -14,7 +14,7 @@ interface DevServer {
 export async function startDevServer(): Promise<DevServer> {
   const directory = await mkdtemp(join(tmpdir(), 'flamacue-'));
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-    cwd: join(__dirname, '../server'),
+    cwd: 'server',
     env: {
       ...process.env,
       PORT: '0',

@@ -3,19 +3,22 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** Chromium logs every failed or 4xx request, which the offline and conflict tests cause. */
 const NETWORK_LOG = /^Failed to load resource/;
 
-/** Returns a list that collects the page's console errors and uncaught exceptions. */
+/** Returns a list that collects the page's console warnings, console errors and uncaught exceptions. */
 export function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
+    if (['warning', 'error'].includes(message.type()) && !NETWORK_LOG.test(message.text()))
       errors.push(message.text());
   });
   return errors;
 }
 
 export const test = base.extend({
-  page: async ({ page }, runTest) => {
+  page: async ({ page }, runTest, { project }) => {
+    const session = await page.context().newCDPSession(page);
+    const insets = project.metadata.safeAreaInsets ?? {};
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // Under `npm run dev`, this keeps Fast Refresh from reloading the app during a test.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     const errors = collectPageErrors(page);
