@@ -18,7 +18,7 @@ async function chooseChartAction(page, title, action) {
   await tapButton(page, action);
 }
 
-test('1. a new chart is listed with two measures @acceptance', async ({ page }) => {
+test('a new chart is listed with two measures @acceptance', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('No charts yet')).toBeVisible();
 

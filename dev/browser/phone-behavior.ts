@@ -1,9 +1,14 @@
+import { deferAudioUntilGesture } from './audio';
+import { applyScrollLocksMidTouch } from './scroll-lock';
+
 const OVERLAY_SELECTOR = '[role=dialog]';
 
-/** Removes two browser behaviours around sheets that a phone does not have. */
+/** Removes browser behaviours that a phone does not have. */
 export function emulatePhoneBehavior(): void {
   ignoreClickAfterLongPress();
   preventClippedViewScrolling();
+  applyScrollLocksMidTouch();
+  deferAudioUntilGesture();
 }
 
 /** On release, a browser clicks the sheet that a long press has just opened under the finger. */

@@ -1,14 +1,14 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
-/** Chromium logs every failed or 4xx request, which the offline and conflict tests cause. */
-const NETWORK_LOG = /^Failed to load resource/;
+/** Chromium's own messages: requests that the tests make fail, and its software WebGL driver. */
+const BROWSER_LOG = /^Failed to load resource|GL Driver Message/;
 
 /** Returns a list that collects the page's console warnings, console errors and uncaught exceptions. */
 export function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (['warning', 'error'].includes(message.type()) && !NETWORK_LOG.test(message.text()))
+    if (['warning', 'error'].includes(message.type()) && !BROWSER_LOG.test(message.text()))
       errors.push(message.text());
   });
   return errors;
