@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
+import { STACK_OPTIONS } from '@/src/components/stack-options';
 import { AppProviders } from '@/src/context/app-providers';
 import { fontAssets } from '@/src/theme';
 
@@ -29,7 +30,7 @@ export default function RootLayout(): ReactNode {
     <ThemeProvider value={DarkTheme}>
       <StatusBar style="light" />
       <AppProviders>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={STACK_OPTIONS} />
       </AppProviders>
     </ThemeProvider>
   );

@@ -9,6 +9,8 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
+  onLongPress?: () => void;
+  onPressOut?: () => void;
   color?: ColorName;
   iconSize?: number;
   isDisabled?: boolean;
@@ -20,6 +22,8 @@ export function IconButton({
   icon: Icon,
   label,
   onPress,
+  onLongPress,
+  onPressOut,
   color = 'accent',
   iconSize = sizes.icon,
   isDisabled = false,
@@ -32,6 +36,8 @@ export function IconButton({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
+      onPressOut={onPressOut}
       style={({ pressed }) => [styles.button, isOn && styles.on, pressed && styles.pressed]}
     >
       <Icon

@@ -1,14 +1,13 @@
-import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { playSelectionHaptic } from '@/src/services/haptics';
 import { colors, radii, sizes } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useStepping } from './useStepping';
 
 interface StepperProps {
   /** Completes the button labels "Decrease …" and "Increase …". */
@@ -30,10 +29,7 @@ export function Stepper({
   onChange,
   formatValue = String,
 }: StepperProps): ReactElement {
-  function changeBy(delta: number): void {
-    playSelectionHaptic();
-    onChange(clamp(value + delta, min, max));
-  }
+  const { displayedValue, getPressHandlers } = useStepping({ value, min, max, onChange });
 
   return (
     <View style={styles.stepper}>
@@ -43,10 +39,10 @@ export function Stepper({
         color="text"
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => changeBy(-step)}
+        {...getPressHandlers(-step)}
       />
       <AppText variant="value" color="accent" aria-live="polite" style={styles.value}>
-        {formatValue(value)}
+        {formatValue(displayedValue)}
       </AppText>
       <IconButton
         icon={Plus}
@@ -54,7 +50,7 @@ export function Stepper({
         color="text"
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => changeBy(step)}
+        {...getPressHandlers(step)}
       />
     </View>
   );
