@@ -1,7 +1,7 @@
-import { clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import { listHairpinSpans, type HairpinSpan } from './hairpin-spans';
-import { listMeasures } from './measures';
+import { getMeasureAt } from './measures';
 import type { ChartContent } from './model';
 
 // These functions compare by identity: `before` and `after` must be related by edits.
@@ -21,8 +21,11 @@ export function findChangedMeasureIndex(
     return Math.max(0, Math.min(editedIndex, removedIndex - 1));
   }
 
+  if (after.measureOrder.length > before.measureOrder.length) {
+    return after.measureOrder.findIndex((id) => !Object.hasOwn(before.measures, id));
+  }
+
   const changedIndexes = listChangedIndexes(before, after);
-  if (after.measureOrder.length > before.measureOrder.length) return changedIndexes[0];
   if (changedIndexes.length > 0) {
     return changedIndexes.includes(selectedIndex) ? selectedIndex : changedIndexes[0];
   }
@@ -41,9 +44,8 @@ export function listRemovedHairpins(before: ChartContent, after: ChartContent): 
 }
 
 function listChangedIndexes(before: ChartContent, after: ChartContent): number[] {
-  const oldMeasures = listMeasures(before);
-  return listMeasures(after).flatMap((measure, index) =>
-    measure === oldMeasures[index] ? [] : [index],
+  return range(after.measureOrder.length).filter(
+    (index) => getMeasureAt(after, index) !== getMeasureAt(before, index),
   );
 }
 

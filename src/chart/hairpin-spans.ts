@@ -1,5 +1,5 @@
 import type { MeasureRange } from './measure-range';
-import { getMeasureAt } from './measures';
+import { getMeasureAt, getMeasureIndexes } from './measures';
 import type { ChartContent, Hairpin } from './model';
 import { getMeasureGrid } from './slot-grid';
 
@@ -44,7 +44,7 @@ export function getSpanRange({ start, end }: SlotSpan): MeasureRange {
 /** Sorted by start. An anchor whose measure is not in `measureOrder` has `measureIndex` -1. */
 export function listHairpinSpans(content: ChartContent): HairpinSpan[] {
   if (content.hairpins.length === 0) return [];
-  const indexById = new Map(content.measureOrder.map((measureId, index) => [measureId, index]));
+  const indexById = getMeasureIndexes(content);
   const resolveAnchor = (measureId: string, slot: number): SlotPosition => ({
     measureIndex: indexById.get(measureId) ?? -1,
     slot,

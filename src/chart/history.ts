@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ChartContent } from './model';
 
@@ -27,14 +27,14 @@ export interface HistoryStep {
 
 export const EMPTY_HISTORY: History = { undoStack: [], redoStack: [] };
 
-/** Clears the redo stack. A merged entry that ends where it began is dropped. */
+/** Clears the redo stack. A merged entry that returns a setting to its first value is dropped. */
 export function recordEdit({ undoStack }: History, entry: HistoryEntry): History {
   const previous = undoStack.at(-1);
   if (entry.mergeKey === undefined || previous?.mergeKey !== entry.mergeKey) {
     return { undoStack: [...undoStack, entry].slice(-MAX_UNDO_STEP_COUNT), redoStack: [] };
   }
   const { before } = previous;
-  const mergedEntries = isEqual(before, entry.after) ? [] : [{ ...entry, before }];
+  const mergedEntries = shallow(before, entry.after) ? [] : [{ ...entry, before }];
   return { undoStack: [...undoStack.slice(0, -1), ...mergedEntries], redoStack: [] };
 }
 

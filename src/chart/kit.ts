@@ -51,6 +51,10 @@ export const PIECES: Readonly<Record<Piece, PieceInfo>> = {
 /** Every piece in staff order, from top to bottom. */
 export const PIECE_ORDER = Object.keys(PIECES) as readonly Piece[];
 
+export const PIECE_INDEXES = Object.fromEntries(
+  PIECE_ORDER.map((piece, index) => [piece, index]),
+) as Readonly<Record<Piece, number>>;
+
 export const ARTICULATION_NAMES: Readonly<Record<Articulation, string>> = {
   normal: 'normal',
   accent: 'accent',

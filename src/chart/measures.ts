@@ -1,4 +1,4 @@
-import { PIECE_ORDER } from './kit';
+import { PIECE_INDEXES } from './kit';
 import type { MeasureRange } from './measure-range';
 import {
   MAX_MEASURE_COUNT,
@@ -9,6 +9,8 @@ import {
   type Piece,
   type Subdivision,
 } from './model';
+
+const measureIndexCache = new WeakMap<readonly string[], ReadonlyMap<string, number>>();
 
 export function createEmptyMeasure(id: string, subdivision: Subdivision): Measure {
   return {
@@ -23,6 +25,16 @@ export function createEmptyMeasure(id: string, subdivision: Subdivision): Measur
 
 export function getMeasureAt(content: ChartContent, measureIndex: number): Measure {
   return content.measures[content.measureOrder[measureIndex]];
+}
+
+/** Maps measure ids to indexes. Edits that leave `measureOrder` unchanged share one map. */
+export function getMeasureIndexes({ measureOrder }: ChartContent): ReadonlyMap<string, number> {
+  let indexById = measureIndexCache.get(measureOrder);
+  if (!indexById) {
+    indexById = new Map(measureOrder.map((measureId, index) => [measureId, index]));
+    measureIndexCache.set(measureOrder, indexById);
+  }
+  return indexById;
 }
 
 export function listMeasures(content: ChartContent): Measure[] {
@@ -46,6 +58,6 @@ export function findNote(measure: Measure, piece: Piece, slot: number): Note | u
 /** Returns a copy in canonical order: by slot, then from the top of the staff down. */
 export function sortNotes(notes: readonly Note[]): Note[] {
   return [...notes].sort(
-    (a, b) => a.slot - b.slot || PIECE_ORDER.indexOf(a.piece) - PIECE_ORDER.indexOf(b.piece),
+    (a, b) => a.slot - b.slot || PIECE_INDEXES[a.piece] - PIECE_INDEXES[b.piece],
   );
 }

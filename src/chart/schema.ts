@@ -1,12 +1,18 @@
+import { once } from 'es-toolkit';
+import { z } from 'zod';
+
 import { zChartContent } from '@/src/api/generated/zod.gen';
 
 import { comparePositions, listHairpinSpans } from './hairpin-spans';
-import { PIECES, supportsArticulation } from './kit';
+import { PIECE_INDEXES, PIECES, supportsArticulation } from './kit';
 import { getMeasureAt } from './measures';
 import type { ChartContent, Measure, TimeSig } from './model';
 import { getMeasureGrid } from './slot-grid';
 import { isSubdivisionValid } from './subdivisions';
 import { getMeasureTimeSig, supportsTuplets, TIME_SIGS } from './time-signatures';
+
+/** Compiled on first use, because the regular parser allocates several objects for each note. */
+const getShapeSchema = once(() => z.compile(zChartContent));
 
 export class ChartContentError extends Error {
   override name = 'ChartContentError';
@@ -21,7 +27,7 @@ export class ChartContentError extends Error {
  * fields. Throws a `ChartContentError` that names the first violation.
  */
 export function parseChartContent(value: unknown): ChartContent {
-  const result = zChartContent.safeParse(value);
+  const result = getShapeSchema().safeParse(value);
   if (!result.success) {
     const [issue] = result.error.issues;
     throw new ChartContentError(issue.path.join('.') || 'content', issue.message);
@@ -69,7 +75,8 @@ function checkMeasure(content: ChartContent, measure: Measure): void {
   checkStickings(`${path}.stickings`, measure, slotCount);
 }
 
-function checkTuplets(path: string, { tuplets = [] }: Measure, timeSig: TimeSig): void {
+function checkTuplets(path: string, { tuplets }: Measure, timeSig: TimeSig): void {
+  if (!tuplets) return;
   const beatIndexes = tuplets.map((tuplet) => tuplet.beatIndex);
   checkUnique(path, 'beatIndex', beatIndexes);
   for (const beatIndex of beatIndexes) {
@@ -81,25 +88,27 @@ function checkTuplets(path: string, { tuplets = [] }: Measure, timeSig: TimeSig)
 }
 
 function checkNotes(path: string, { notes }: Measure, slotCount: number): void {
-  const occupiedCells = new Set<string>();
+  // For each slot, one bit for each piece that has a note there.
+  const pieceMasks = new Array<number>(slotCount).fill(0);
   for (const { piece, slot, articulation } of notes) {
     checkSlot(path, slot, slotCount);
     if (!supportsArticulation(piece, articulation)) {
       throw new ChartContentError(path, `articulation ${articulation} is not valid on ${piece}`);
     }
-    const cell = `${piece} ${slot}`;
-    if (occupiedCells.has(cell)) {
+    const pieceBit = 1 << PIECE_INDEXES[piece];
+    if (pieceMasks[slot] & pieceBit) {
       throw new ChartContentError(path, `${piece} has two notes on slot ${slot}`);
     }
     const { excludedPiece } = PIECES[piece];
-    if (excludedPiece && occupiedCells.has(`${excludedPiece} ${slot}`)) {
+    if (excludedPiece && pieceMasks[slot] & (1 << PIECE_INDEXES[excludedPiece])) {
       throw new ChartContentError(path, `${excludedPiece} and ${piece} share slot ${slot}`);
     }
-    occupiedCells.add(cell);
+    pieceMasks[slot] |= pieceBit;
   }
 }
 
-function checkStickings(path: string, { stickings = [] }: Measure, slotCount: number): void {
+function checkStickings(path: string, { stickings }: Measure, slotCount: number): void {
+  if (!stickings) return;
   const slots = stickings.map((sticking) => sticking.slot);
   checkUnique(path, 'slot', slots);
   for (const slot of slots) checkSlot(path, slot, slotCount);

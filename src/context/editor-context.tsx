@@ -48,9 +48,12 @@ export function EditorProvider({
   );
 
   useEffect(() => {
-    const unsubscribe = repository.subscribeToChart(chartId, (content) => {
-      if (content) store.getState().replaceContent(content);
-    });
+    const { content, replaceContent } = store.getState();
+    const unsubscribe = repository.subscribeToChart(
+      chartId,
+      (storedContent) => storedContent && replaceContent(storedContent),
+      content,
+    );
     return () => {
       unsubscribe();
       repository.flush();

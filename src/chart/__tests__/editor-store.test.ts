@@ -120,6 +120,15 @@ describe('selection', () => {
     expect(editor.getState().selectedMeasureIndex).toBe(expectedIndex);
   });
 
+  it('returns to a restored measure whose deletion moved a barline to its neighbour', () => {
+    const editor = openEditor(buildChart([{}, {}, { repeatEnd: true }, {}]));
+    editor.applyEdit('Delete', (chart) => deleteMeasures(chart, createRange(2)));
+
+    editor.undo();
+
+    expect(editor.getState().selectedMeasureIndex).toBe(2);
+  });
+
   it('follows its measure through a reorder', () => {
     const editor = openEditor();
 

@@ -27,10 +27,31 @@ describe('parseChartContent', () => {
     );
   });
 
-  it('accepts a chart that has none of the optional fields', () => {
-    const chart = buildChart([{ snare: '----a--g', repeatEnd: true }]);
+  it('adds nothing to a chart that has none of the optional fields', () => {
+    const json = JSON.stringify({
+      title: 'Waltz',
+      timeSig: '3/4',
+      bpm: 100,
+      defaultSubdivision: 8,
+      measureOrder: ['a'],
+      measures: {
+        a: {
+          id: 'a',
+          subdivision: 8,
+          notes: [SNARE_NOTE, { piece: 'kick', slot: 0, articulation: 'accent' }],
+          repeatStart: true,
+          repeatEnd: true,
+          repeatCount: 3,
+        },
+      },
+      hairpins: [
+        { id: 'h', type: 'dim', startMeasureId: 'a', startSlot: 0, endMeasureId: 'a', endSlot: 5 },
+      ],
+    });
 
-    expect(parseChartContent(chart)).toStrictEqual(chart);
+    const parsed = parseChartContent(JSON.parse(json));
+
+    expect(parsed).toStrictEqual(JSON.parse(json));
   });
 
   it('measures the title in code points', () => {

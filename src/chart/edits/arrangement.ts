@@ -9,12 +9,14 @@ import {
 } from '../measure-range';
 import { canAddMeasures, createEmptyMeasure, getMeasureAt, listRangeMeasures } from '../measures';
 import type { ChartContent, CreateId, Hairpin, Measure } from '../model';
+import { listRepeats } from '../repeats';
 import { getAnchors, setHairpins } from './hairpins';
+import { setRepeatStart } from './marks';
 import { produce, updateMeasure, updateMeasures } from './update';
 
 /**
- * Measures inserted in the middle of an ending join it. Does nothing when the chart would exceed
- * the measure limit.
+ * Measures inserted in the middle of an ending join it, and those between two endings join the
+ * second. Does nothing when the chart would exceed the measure limit.
  */
 export function insertEmptyMeasures(
   content: ChartContent,
@@ -42,14 +44,14 @@ export function canDeleteMeasures(content: ChartContent, range: MeasureRange): b
 }
 
 /**
- * Shortens the hairpins that have one end in `range`. A section that loses its first measure keeps
- * its name. Does nothing when no measure would remain.
+ * Shortens the hairpins and repeats that have one end in `range`. A section that loses its first
+ * measure keeps its name. Does nothing when no measure would remain.
  */
 export function deleteMeasures(content: ChartContent, range: MeasureRange): ChartContent {
   if (!canDeleteMeasures(content, range)) return content;
   const deletedMeasures = listRangeMeasures(content, range);
   const deletedName = deletedMeasures.findLast((measure) => measure.section)?.section;
-  const renamed = updateMeasure(content, range.endIndex + 1, ({ section }) => ({
+  const renamed = updateMeasure(trimRepeats(content, range), range.endIndex + 1, ({ section }) => ({
     section: section ?? deletedName,
   }));
   return produce(setHairpins(renamed, trimHairpins(content, range)), (draft) => {
@@ -121,7 +123,26 @@ export function reserveMeasures(
 function findEnclosingEnding(content: ChartContent, atIndex: number): Measure['ending'] {
   if (atIndex === 0 || atIndex >= content.measureOrder.length) return undefined;
   const { ending, repeatEnd } = getMeasureAt(content, atIndex - 1);
-  return !repeatEnd && getMeasureAt(content, atIndex).ending === ending ? ending : undefined;
+  const nextEnding = getMeasureAt(content, atIndex).ending;
+  const isEnclosed = repeatEnd ? ending === 1 && nextEnding === 2 : ending === nextEnding;
+  return isEnclosed ? nextEnding : undefined;
+}
+
+/** Moves the barline of each repeat that has one end in `range` to the measure beside `range`. */
+function trimRepeats(content: ChartContent, range: MeasureRange): ChartContent {
+  let trimmed = content;
+  for (const { startIndex, endIndex, count } of listRepeats(content)) {
+    const isStartInside = isInRange(range, startIndex);
+    const isEndInside = isInRange(range, endIndex);
+    if (isStartInside && !isEndInside && getMeasureAt(content, startIndex).repeatStart) {
+      trimmed = setRepeatStart(trimmed, range.endIndex + 1, true);
+    } else if (isEndInside && !isStartInside) {
+      trimmed = updateMeasure(trimmed, range.startIndex - 1, ({ repeatEnd }) =>
+        repeatEnd ? {} : { repeatEnd: true, repeatCount: count },
+      );
+    }
+  }
+  return trimmed;
 }
 
 /** Moves hairpin ends out of `range`, and drops the hairpins that lie wholly inside it. */

@@ -3,7 +3,7 @@ import { Immer } from 'immer';
 
 import { createRange, type MeasureRange } from '../measure-range';
 import { listRangeMeasures, sortNotes } from '../measures';
-import type { ChartContent, Measure, TimeSig } from '../model';
+import type { ChartContent, Measure, Note, TimeSig } from '../model';
 
 /** Returns new content that shares every unchanged measure, or its argument if nothing changed. */
 export type Edit = (content: ChartContent) => ChartContent;
@@ -32,12 +32,26 @@ export function updateMeasures(
     listRangeMeasures(content, range).forEach((measure, offset) => {
       const changes = getChanges(measure, offset);
       const updated = normalizeMeasure({ ...measure, ...changes }, content.timeSig);
-      if (isEqual(updated, normalizeMeasure(measure, content.timeSig))) return;
-      // Sharing unchanged notes keeps the undo step of a chart-wide edit small.
-      if (isEqual(updated.notes, measure.notes)) updated.notes = measure.notes;
+      const original = normalizeMeasure(measure, content.timeSig);
+      if (areNotesEqual(updated.notes, original.notes)) {
+        // Sharing unchanged notes keeps the undo step of a chart-wide edit small.
+        updated.notes = measure.notes;
+        if (isEqual(updated, { ...original, notes: measure.notes })) return;
+      }
       draft.measures[measure.id] = updated;
     });
   });
+}
+
+/** Several times faster than `isEqual`, which would dominate an edit of many measures. */
+function areNotesEqual(notes: readonly Note[], otherNotes: readonly Note[]): boolean {
+  return (
+    notes.length === otherNotes.length &&
+    notes.every(({ piece, slot, articulation }, index) => {
+      const other = otherNotes[index];
+      return piece === other.piece && slot === other.slot && articulation === other.articulation;
+    })
+  );
 }
 
 /** Returns the canonical form: lists are sorted, and empty or redundant fields are absent. */

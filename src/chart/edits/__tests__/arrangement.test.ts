@@ -2,6 +2,7 @@ import { buildChart, createIdSequence } from '@/test/chart-builders';
 
 import { createRange } from '../../measure-range';
 import { createEmptyMeasure, listMeasures } from '../../measures';
+import { listRepeats } from '../../repeats';
 import {
   clearMeasures,
   deleteMeasures,
@@ -12,6 +13,7 @@ import {
 } from '../arrangement';
 
 const KICK = { kick: 'x' };
+const SHORTENED_REPEAT = { startIndex: 1, endIndex: 2, count: 5 };
 
 function listOriginalIds(chart) {
   return chart.measureOrder.map((id) => (id.startsWith('m') ? id : 'new')).join(' ');
@@ -28,9 +30,11 @@ describe('insertEmptyMeasures', () => {
   });
 
   it.each([
+    [0, [undefined, 1, 1, 2]],
     [1, [1, 1, 1, 2]],
-    [2, [1, 1, undefined, 2]],
-  ])('at index %i extends an ending only from its middle', (atIndex, expectedEndings) => {
+    [2, [1, 1, 2, 2]],
+    [3, [1, 1, 2, undefined]],
+  ])('at index %i leaves no gap in a pair of endings', (atIndex, expectedEndings) => {
     const chart = buildChart([{ ending: 1 }, { ending: 1, repeatEnd: true }, { ending: 2 }]);
 
     const edited = insertEmptyMeasures(chart, atIndex, 1, createIdSequence());
@@ -70,6 +74,22 @@ describe('deleteMeasures', () => {
     const edited = deleteMeasures(chart, createRange(0, endIndex));
 
     expect(listMeasures(edited).map((measure) => measure.section)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['shortens a repeat that loses its first measure', createRange(1), [SHORTENED_REPEAT]],
+    ['shortens a repeat that loses its last measure', createRange(3, 4), [SHORTENED_REPEAT]],
+    ['drops a repeat that is deleted whole', createRange(1, 3), []],
+  ])('%s', (_, range, expectedRepeats) => {
+    const chart = buildChart([
+      {},
+      { repeatStart: true },
+      {},
+      { repeatEnd: true, repeatCount: 5 },
+      {},
+    ]);
+
+    expect(listRepeats(deleteMeasures(chart, range))).toEqual(expectedRepeats);
   });
 });
 
