@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ChartContent } from '@/src/chart/model';
 import { getItemBounds, type Bounds } from '@/src/engraving/bounds';
+import { flattenItems } from '@/src/engraving/display-list';
 import { layoutPages } from '@/src/engraving/pages/page-layout';
 import { PATH_UNITS_PER_SPACE } from '@/src/engraving/path-data';
 import { renderSvgPages, type PageOptions } from '@/src/engraving/svg-pages';
@@ -77,7 +78,9 @@ test('ink is unbroken from the centre of an x head through its tip and up the st
   const content = buildChart([{ hhClosed: 'x' }]);
   await showFirstPage(page, content);
   const [{ systems }] = layoutPages(content, OPTIONS);
-  const head = getItemBounds(systems[0].items.find((item) => item.role === 'notehead')!);
+  const head = getItemBounds(
+    flattenItems(systems[0].items).find((item) => item.role === 'notehead')!,
+  );
   const center = { x: (head.left + head.right) / 2, y: (head.top + head.bottom) / 2 };
   const tip = { x: head.right - 0.06, y: head.top + 0.06 };
   const points = Array.from({ length: 51 }, (_, step) => step / 50)

@@ -1,7 +1,7 @@
 /** Writes the Bravura outlines and metrics that the engraver uses to src/engraving/generated/. */
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { mapValues, pick, range } from 'es-toolkit';
+import { isEqual, mapValues, pick, range, uniqWith } from 'es-toolkit';
 import { parse, type Font, type PathCommand } from 'opentype.js';
 
 const FONT_DIRECTORY = 'node_modules/@vexflow-fonts/bravura';
@@ -44,6 +44,17 @@ const CODE_POINTS: Record<string, number> = {
   metNote16thUp: 0xeca9,
 };
 
+/**
+ * Font units added to each side of a glyph's strokes. Bravura's are thinner than a staff line, which
+ * hides a cymbal on a line and the parentheses of a ghost note.
+ */
+const STROKE_OUTSETS: Partial<Record<string, number>> = {
+  noteheadXBlack: 9,
+  noteheadParenthesisLeft: 3,
+  noteheadParenthesisRight: 3,
+  pictOpen: 4,
+};
+
 const ANCHOR_NAMES = ['stemUpSE', 'stemUpNW', 'graceNoteSlashSW', 'graceNoteSlashNE'];
 
 const ENGRAVING_DEFAULT_NAMES = [
@@ -66,6 +77,9 @@ const ENGRAVING_DEFAULT_NAMES = [
 
 type Point = [x: number, y: number];
 
+/** A moveto and the segments after it. The last of a segment's `points` is its end. */
+type Contour = { command: string; points: Point[] }[];
+
 interface FontMetadata {
   fontVersion: number;
   engravingDefaults: Record<string, number>;
@@ -79,33 +93,83 @@ function listPoints(command: Exclude<PathCommand, { type: 'Z' }>): Point[] {
   if ('x1' in command) points.push([command.x1, command.y1]);
   if ('x2' in command) points.push([command.x2, command.y2]);
   points.push([command.x, command.y]);
-  return points.map(([x, y]) => [Math.round(x), Math.round(y)]);
+  return points;
+}
+
+function listContours(commands: PathCommand[]): Contour[] {
+  const contours: Contour[] = [];
+  for (const command of commands) {
+    if (command.type === 'Z') continue;
+    if (command.type === 'M') contours.push([]);
+    contours[contours.length - 1].push({
+      command: command.type.toLowerCase(),
+      points: listPoints(command),
+    });
+  }
+  return contours;
+}
+
+function mapPoints(contour: Contour, mapPoint: (point: Point) => Point): Contour {
+  return contour.map(({ command, points }) => ({ command, points: points.map(mapPoint) }));
+}
+
+/** Thickens every stroke and keeps the bounding box, so that the font's metrics stay valid. */
+function emboldenContours(contours: Contour[], outset: number): Contour[] {
+  const points = contours.flat().flatMap((segment) => segment.points);
+  const [fitX, fitY] = [0, 1].map((axis) => {
+    const min = Math.min(...points.map((point) => point[axis]));
+    const size = Math.max(...points.map((point) => point[axis])) - min;
+    return (value: number) => min + ((value - min + outset) * size) / (size + 2 * outset);
+  });
+  return contours.map((contour) =>
+    mapPoints(outsetContour(contour, outset), ([x, y]) => [fitX(x), fitY(y)]),
+  );
+}
+
+/** Moves each edge of the control polygon outward by `outset`. */
+function outsetContour(contour: Contour, outset: number): Contour {
+  const polygon = uniqWith(
+    contour.flatMap((segment) => segment.points),
+    isEqual,
+  );
+  return mapPoints(contour, (point) => {
+    const index = polygon.findIndex((vertex) => isEqual(vertex, point));
+    const [inX, inY] = getUnitNormal(polygon[(index + polygon.length - 1) % polygon.length], point);
+    const [outX, outY] = getUnitNormal(point, polygon[(index + 1) % polygon.length]);
+    // The lower limit of the divisor keeps an acute corner from growing a spike.
+    const factor = outset / Math.max(1, 1 + inX * outX + inY * outY);
+    return [point[0] + (inX + outX) * factor, point[1] + (inY + outY) * factor];
+  });
+}
+
+function getUnitNormal([startX, startY]: Point, [endX, endY]: Point): Point {
+  const length = Math.hypot(endX - startX, endY - startY);
+  return [(startY - endY) / length, (endX - startX) / length];
 }
 
 /** Uses relative commands only, so that one leading moveto positions the whole outline. */
-function formatRelativePath(commands: PathCommand[]): string {
+function formatRelativePath(contours: Contour[]): string {
+  let path = '';
   let currentPoint: Point = [0, 0];
-  let contourStart = currentPoint;
-  const contours: string[] = [];
-  for (const command of commands) {
-    if (command.type === 'Z') continue;
-    const points = listPoints(command);
-    const [originX, originY] = command.type === 'M' ? contourStart : currentPoint;
-    const offsets = points.flatMap(([x, y]) => [x - originX, y - originY]);
-    currentPoint = points[points.length - 1];
-    if (command.type === 'M') {
-      contourStart = currentPoint;
-      contours.push('');
+  for (const contour of contours) {
+    const segments = mapPoints(contour, ([x, y]) => [Math.round(x), Math.round(y)]);
+    for (const { command, points } of segments) {
+      const [originX, originY] = currentPoint;
+      path += command + points.flatMap(([x, y]) => [x - originX, y - originY]).join(' ');
+      currentPoint = points[points.length - 1];
     }
-    contours[contours.length - 1] += command.type.toLowerCase() + offsets.join(' ');
+    path += 'z';
+    currentPoint = segments[0].points[0];
   }
-  return `${contours.join('z')}z`.replaceAll(' -', '-');
+  return path.replaceAll(' -', '-');
 }
 
 function extractGlyph(font: Font, metadata: FontMetadata, name: string): object {
   const glyph = font.charToGlyph(String.fromCodePoint(CODE_POINTS[name]));
   const { bBoxNE, bBoxSW } = metadata.glyphBBoxes[name];
   const anchors = pick(metadata.glyphsWithAnchors[name] ?? {}, ANCHOR_NAMES);
+  const contours = listContours(glyph.getPath(0, 0, font.unitsPerEm).commands);
+  const outset = STROKE_OUTSETS[name];
   return {
     advance: metadata.glyphAdvanceWidths[name],
     left: bBoxSW[0],
@@ -113,7 +177,7 @@ function extractGlyph(font: Font, metadata: FontMetadata, name: string): object 
     right: bBoxNE[0],
     bottom: -bBoxSW[1],
     ...mapValues(anchors, ([x, y]) => ({ x, y: -y })),
-    path: formatRelativePath(glyph.getPath(0, 0, font.unitsPerEm).commands),
+    path: formatRelativePath(outset ? emboldenContours(contours, outset) : contours),
   };
 }
 

@@ -28,8 +28,8 @@ import { isSubdivisionValid, SUBDIVISIONS } from '@/src/chart/subdivisions';
 import { truncateText } from '@/src/chart/text';
 import { supportsTuplets, TIME_SIGS } from '@/src/chart/time-signatures';
 
-/** Pass as `seed` to `fc.assert`, so that every run checks the same cases. */
-export const PROPERTY_SEED = 20270108;
+/** Pass as `seed` to `fc.assert`, so that every run checks the same cases by default. */
+export const PROPERTY_SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
 
 const SAMPLE_TEXTS = [
   'Verse',

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import type { DisplayItem } from './display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS } from './generated/glyphs';
 import { ANCHOR_FRACTIONS, estimateTextWidth, getTextAscent, getTextDescent } from './text';
@@ -8,6 +10,9 @@ export interface Bounds {
   right: number;
   bottom: number;
 }
+
+/** Groups share their item arrays, of which there is one for each distinct chord or rest. */
+const getGroupBounds = memoize(getUnionBounds);
 
 export function getItemBounds(item: DisplayItem): Bounds {
   const { x, y } = item;
@@ -42,6 +47,10 @@ export function getItemBounds(item: DisplayItem): Bounds {
         right: x + item.dx,
         bottom: y + Math.max(item.dy, 0) + item.depth,
       };
+    case 'group': {
+      const { left, top, right, bottom } = getGroupBounds(item.items);
+      return { left: x + left, top: y + top, right: x + right, bottom: y + bottom };
+    }
     case 'text': {
       const width = estimateTextWidth(item.role, item.text);
       const left = x - width * ANCHOR_FRACTIONS[item.anchor];

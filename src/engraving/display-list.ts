@@ -25,6 +25,7 @@ export type Role =
   | 'barline'
   | 'clef'
   | 'timeSignature'
+  | 'event'
   | 'notehead'
   | 'ledgerLine'
   | 'parenthesis'
@@ -97,7 +98,19 @@ export interface TextItem {
   readonly fontStyle: 'regular' | 'bold' | 'italic';
 }
 
-export type DisplayItem = GlyphItem | LineItem | RectangleItem | CurveItem | TextItem;
+/**
+ * `items`, none of them text, drawn with their origin at (x, y) in the colour of `role`. Equal
+ * chords and rests share one `items` array, so that renderers convert it to a path only once.
+ */
+interface GroupItem {
+  readonly kind: 'group';
+  readonly role: Role;
+  readonly items: readonly DisplayItem[];
+  readonly x: number;
+  readonly y: number;
+}
+
+export type DisplayItem = GlyphItem | LineItem | RectangleItem | CurveItem | TextItem | GroupItem;
 
 export function createGlyph(
   role: Role,
@@ -141,7 +154,16 @@ export function createCurve(
   return { kind: 'curve', role, x, y, dx, dy, depth };
 }
 
-/** Runs for every item of a chart. A spread would be slower, and gives items varying hidden classes. */
+export function createGroup(
+  role: Role,
+  items: readonly DisplayItem[],
+  x: number,
+  y: number,
+): GroupItem {
+  return { kind: 'group', role, items, x, y };
+}
+
+/** A spread would be slower, and gives items varying hidden classes. */
 export function translateItem(item: DisplayItem, dx: number, dy = 0): DisplayItem {
   const x = item.x + dx;
   const y = item.y + dy;
@@ -154,6 +176,8 @@ export function translateItem(item: DisplayItem, dx: number, dy = 0): DisplayIte
       return createLine(item.role, x, y, item.dx, item.dy, item.thickness);
     case 'curve':
       return createCurve(item.role, x, y, item.dx, item.dy, item.depth);
+    case 'group':
+      return createGroup(item.role, item.items, x, y);
     case 'text':
       return { ...item, x, y };
   }
@@ -161,4 +185,11 @@ export function translateItem(item: DisplayItem, dx: number, dy = 0): DisplayIte
 
 export function translateItems(items: readonly DisplayItem[], dx: number, dy = 0): DisplayItem[] {
   return items.map((item) => translateItem(item, dx, dy));
+}
+
+/** Replaces each group with its items. */
+export function flattenItems(items: readonly DisplayItem[]): DisplayItem[] {
+  return items.flatMap((item) =>
+    item.kind === 'group' ? translateItems(item.items, item.x, item.y) : item,
+  );
 }

@@ -50,7 +50,7 @@ export function fitSystem(
   box: SystemBox,
   marks?: MarkOptions,
 ): SystemDrawing {
-  const plan = planSystem(content);
+  const plan = planSystem(content, { showAllMeasureNumbers: marks !== undefined });
   const naturalWidth = getNaturalWidth(plan);
   const drawAtScale = (scale: number): System => {
     const marginX = box.width / scale;

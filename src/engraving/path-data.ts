@@ -1,31 +1,22 @@
-/** Converts display items to SVG path data, which both the SVG and the Skia renderer draw. */
-import type {
-  CurveItem,
-  DisplayItem,
-  GlyphItem,
-  LineItem,
-  Palette,
-  RectangleItem,
-} from './display-list';
+/** Converts display items to SVG path data, which both the SVG and the Skia renderer fill. */
+import type { CurveItem, DisplayItem, LineItem, Palette, TextItem } from './display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS, PATH_UNITS_PER_SPACE } from './generated/glyphs';
 
 export { PATH_UNITS_PER_SPACE };
 
-/** `data` and `strokeWidth` are in path units. */
 export interface MergedPath {
+  /** In path units. */
   data: string;
   /** Undefined for the ink colour. */
   color: string | undefined;
-  /** Undefined for a filled path. */
-  strokeWidth: number | undefined;
+  strokeWidth?: number;
 }
-
-type PathBuilder = Omit<MergedPath, 'data'> & { fragments: string[] };
 
 /** The midpoint of a cubic curve moves by 3/4 of an offset applied to both control points. */
 const CONTROL_POINT_FACTOR = 4 / 3;
+const RELATIVE_MOVE = /m(-?[\d.]+) ?(-?[\d.]+)/g;
 
-const scaledOutlineCache = new Map<string, string>();
+const groupOutlineCache = new WeakMap<readonly DisplayItem[], string>();
 
 /** Integers are much faster to format than fractions, and one unit is under 0.01 mm in print. */
 export function toPathUnits(spaces: number): number {
@@ -33,70 +24,85 @@ export function toPathUnits(spaces: number): number {
 }
 
 /**
- * Merges all items except text into one path for each colour and stroke width. Filled outlines run
- * counterclockwise, as Bravura's do, so that the nonzero fill rule leaves no hole where they overlap.
+ * Merges all items except text into one path for each colour. Outlines run counterclockwise, as
+ * Bravura's do, so that the nonzero fill rule leaves no hole where they overlap.
  */
-export function mergePaths(items: readonly DisplayItem[], palette: Palette = {}): MergedPath[] {
-  const builders: PathBuilder[] = [];
-  let builder: PathBuilder | undefined;
+export function mergePaths(items: readonly DisplayItem[], palette?: Palette): MergedPath[] {
+  const paths: MergedPath[] = [];
+  let path: MergedPath | undefined;
   for (let index = 0; index < items.length; index++) {
     const item = items[index];
     if (item.kind === 'text') continue;
-    const color = palette[item.role];
-    const strokeWidth = item.kind === 'line' ? item.thickness * PATH_UNITS_PER_SPACE : undefined;
-    if (!builder || builder.color !== color || builder.strokeWidth !== strokeWidth) {
-      builder = findOrAddBuilder(builders, color, strokeWidth);
-    }
-    builder.fragments.push(`M${toPathUnits(item.x)} ${toPathUnits(item.y)}`, formatOutline(item));
+    const color = palette?.[item.role];
+    if (!path || path.color !== color) path = findOrAddPath(paths, color);
+    path.data += `M${toPathUnits(item.x)} ${toPathUnits(item.y)}${formatOutline(item)}`;
   }
-  return builders.map(({ fragments, color, strokeWidth }) => ({
-    data: fragments.join(''),
-    color,
-    strokeWidth,
-  }));
+  return paths;
 }
 
-function findOrAddBuilder(
-  builders: PathBuilder[],
-  color?: string,
-  strokeWidth?: number,
-): PathBuilder {
-  let builder = builders.find(
-    (other) => other.color === color && other.strokeWidth === strokeWidth,
-  );
-  if (!builder) {
-    builder = { fragments: [], color, strokeWidth };
-    builders.push(builder);
+function findOrAddPath(paths: MergedPath[], color: string | undefined): MergedPath {
+  let path = paths.find((other) => other.color === color);
+  if (!path) {
+    path = { data: '', color };
+    paths.push(path);
   }
-  return builder;
+  return path;
 }
 
-/** Returns commands that are relative to the item's position. */
-function formatOutline(item: GlyphItem | LineItem | RectangleItem | CurveItem): string {
+/** Returns closed contours whose commands are relative to the item's position. */
+function formatOutline(item: Exclude<DisplayItem, TextItem>): string {
   switch (item.kind) {
-    case 'glyph':
-      return item.scale === 1 ? GLYPHS[item.glyph].path : formatScaledGlyph(item);
+    case 'group':
+      return groupOutlineCache.get(item.items) ?? cacheGroupOutline(item.items);
     case 'rectangle': {
       const height = toPathUnits(item.height);
       return `v${height}h${toPathUnits(item.width)}v-${height}z`;
     }
+    case 'glyph':
+      return scaleOutline(GLYPHS[item.glyph].path, item.scale);
     case 'line':
-      return `l${toPathUnits(item.dx)} ${toPathUnits(item.dy)}`;
+      return formatLine(item);
     case 'curve':
       return formatCurve(item);
   }
 }
 
-function formatScaledGlyph({ glyph, scale }: GlyphItem): string {
-  const cacheKey = glyph + scale;
-  let outline = scaledOutlineCache.get(cacheKey);
-  if (!outline) {
-    outline = GLYPHS[glyph].path.replace(/\d+/g, (digits) =>
-      String(Number((Number(digits) * scale).toFixed(2))),
-    );
-    scaledOutlineCache.set(cacheKey, outline);
+function cacheGroupOutline(items: readonly DisplayItem[]): string {
+  const outlines: string[] = [];
+  const currentPoint = { x: 0, y: 0 };
+  for (const item of items) {
+    if (item.kind === 'text') throw new Error(`A group cannot hold text, received "${item.text}"`);
+    const dx = formatFraction(toPathUnits(item.x) - currentPoint.x);
+    const dy = formatFraction(toPathUnits(item.y) - currentPoint.y);
+    const outline = `m${dx} ${dy}${formatOutline(item)}`;
+    // A closed contour ends where it started, so only moves change the current point.
+    for (const [, moveX, moveY] of outline.matchAll(RELATIVE_MOVE)) {
+      currentPoint.x += Number(moveX);
+      currentPoint.y += Number(moveY);
+    }
+    outlines.push(outline);
   }
-  return outline;
+  const groupOutline = outlines.join('');
+  groupOutlineCache.set(items, groupOutline);
+  return groupOutline;
+}
+
+function scaleOutline(outline: string, scale: number): string {
+  if (scale === 1) return outline;
+  return outline.replace(/\d+/g, (digits) => formatFraction(Number(digits) * scale));
+}
+
+function formatFraction(value: number): string {
+  return String(Math.round(value * 100) / 100);
+}
+
+function formatLine({ dx, dy, thickness }: LineItem): string {
+  const length = Math.sqrt(dx * dx + dy * dy);
+  if (length === 0) return '';
+  const normalX = toPathUnits((-dy * thickness) / length);
+  const normalY = toPathUnits((dx * thickness) / length);
+  const edge = `${toPathUnits(dx)} ${toPathUnits(dy)}`;
+  return `m${-normalX / 2} ${-normalY / 2}l${normalX} ${normalY}l${edge}l${-normalX} ${-normalY}z`;
 }
 
 function formatCurve({ dx, dy, depth }: CurveItem): string {

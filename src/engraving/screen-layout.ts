@@ -3,9 +3,8 @@ import { isEqual } from 'es-toolkit';
 import type { ChartContent, Measure } from '@/src/chart/model';
 
 import { fitSystem, type SystemDrawing } from './fitted-system';
-import { buildScore, sliceScore, type Score } from './score/score';
-import { breakSystems, type SystemRange } from './screen/system-breaks';
-import { estimateSystemExtents } from './screen/system-extents';
+import { sliceScore, type Score } from './score/score';
+import { getScreenPlan, SYSTEM_PADDING, type PlannedSystem } from './screen/screen-plan';
 
 interface ScreenOptions {
   /** In staff spaces. */
@@ -15,32 +14,18 @@ interface ScreenOptions {
   isEditing?: boolean;
 }
 
-/** In staff spaces. Each system starts where the previous one ends. */
-export interface ScreenSystem {
-  readonly y: number;
-  readonly height: number;
-  readonly startMeasureIndex: number;
-  readonly measureCount: number;
-}
-
 export interface ScreenLayout {
   readonly height: number;
-  readonly systems: readonly ScreenSystem[];
+  /** In staff spaces. Each system starts where the previous one ends. */
+  readonly systems: readonly Omit<PlannedSystem, 'range' | 'staffY'>[];
   /** A `measureIndex` outside the chart gives the nearest system. */
   findSystemIndex(measureIndex: number): number;
   /** Engraves one system. The result keeps its identity across layouts until that system changes. */
   getDrawing(systemIndex: number): SystemDrawing;
 }
 
-interface ReservedSystem extends ScreenSystem {
-  readonly range: SystemRange;
-  readonly staffY: number;
-}
-
-/** Half the smallest distance between the marks of neighbouring systems. */
-const SYSTEM_PADDING = 1;
 /** The last system of a chart or section is justified when it fills this much of the width. */
-const MIN_JUSTIFIED_FILL = 0.55;
+const MIN_JUSTIFIED_FILL = 0.52;
 
 type DrawingInputs = Parameters<typeof fitSystem>;
 
@@ -52,24 +37,11 @@ export function layoutScreen(
   content: ChartContent,
   { width, isCompact = false, isEditing = false }: ScreenOptions,
 ): ScreenLayout {
-  const score = buildScore(content, isCompact);
-  let totalHeight = 0;
-  const systems = breakSystems(score.staffMeasures, width, isEditing).map(
-    (range): ReservedSystem => {
-      const { above, below } = estimateSystemExtents(score, range, width);
-      const startMeasureIndex = score.staffMeasures[range.startIndex].measureIndex;
-      const last = score.staffMeasures[range.endIndex - 1];
-      const measureCount = last.measureIndex + last.measures.length - startMeasureIndex;
-      const y = totalHeight;
-      const height = above + below + 2 * SYSTEM_PADDING;
-      totalHeight += height;
-      return { y, height, startMeasureIndex, measureCount, range, staffY: SYSTEM_PADDING + above };
-    },
-  );
-
+  const { score, systems } = getScreenPlan(content, { width, isCompact, isEditing });
+  const lastSystem = systems[systems.length - 1];
   const drawings = new Array<SystemDrawing | undefined>(systems.length);
   return {
-    height: totalHeight,
+    height: lastSystem.y + lastSystem.height,
     systems,
     findSystemIndex: (measureIndex) =>
       Math.max(
@@ -85,7 +57,7 @@ export function layoutScreen(
 
 function getDrawingInputs(
   score: Score,
-  { range, height, staffY }: ReservedSystem,
+  { range, height, staffY }: PlannedSystem,
   width: number,
 ): DrawingInputs {
   const { startIndex, endIndex, estimatedWidth } = range;

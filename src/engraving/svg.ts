@@ -32,14 +32,14 @@ export const INVALID_XML_CHARACTERS = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
 export function renderSvg(
   layers: readonly Layer[],
-  { width, height, fontFamily, palette = {} }: SvgOptions,
+  { width, height, fontFamily, palette }: SvgOptions,
 ): string {
   let svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="${fontFamily}">`;
   for (const layer of layers) svg += renderLayer(layer, palette);
   return `${svg}</svg>`;
 }
 
-function renderLayer({ items, x, y, staffSpace }: Layer, palette: Palette): string {
+function renderLayer({ items, x, y, staffSpace }: Layer, palette?: Palette): string {
   const scale = round(staffSpace / PATH_UNITS_PER_SPACE, 8);
   let group = `<g transform="translate(${round(x, 2)} ${round(y, 2)}) scale(${scale})">`;
   for (const path of mergePaths(items, palette)) group += renderPath(path);
@@ -50,18 +50,16 @@ function renderLayer({ items, x, y, staffSpace }: Layer, palette: Palette): stri
   return `${group}</g>`;
 }
 
-function renderPath({ data, color = INK_COLOR, strokeWidth }: MergedPath): string {
-  return strokeWidth === undefined
-    ? `<path fill="${color}" d="${data}"/>`
-    : `<path fill="none" stroke="${color}" stroke-width="${strokeWidth}" d="${data}"/>`;
+function renderPath({ data, color = INK_COLOR }: MergedPath): string {
+  return `<path fill="${color}" d="${data}"/>`;
 }
 
 function renderText(
   { role, text, x, y, anchor, fontSize, fontStyle }: TextItem,
-  palette: Palette,
+  palette?: Palette,
 ): string {
   const position = `x="${toPathUnits(x)}" y="${toPathUnits(y)}" text-anchor="${anchor}"`;
   const font = `font-size="${toPathUnits(fontSize)}"${FONT_STYLE_ATTRIBUTES[fontStyle]}`;
   const content = escape(text.replace(INVALID_XML_CHARACTERS, ''));
-  return `<text ${position} ${font} fill="${palette[role] ?? INK_COLOR}">${content}</text>`;
+  return `<text ${position} ${font} fill="${palette?.[role] ?? INK_COLOR}">${content}</text>`;
 }

@@ -2,7 +2,7 @@ import type { TextItem, TextRole } from './display-list';
 
 type TextStyle = Pick<TextItem, 'fontSize' | 'fontStyle'>;
 
-export const TEXT_STYLES: Readonly<Record<TextRole, TextStyle>> = {
+const TEXT_STYLES: Readonly<Record<TextRole, TextStyle>> = {
   title: { fontSize: 4.8, fontStyle: 'bold' },
   pageHeader: { fontSize: 2.1, fontStyle: 'regular' },
   tempo: { fontSize: 2.3, fontStyle: 'bold' },
@@ -31,9 +31,9 @@ const BOLD_WIDTH_FACTOR = 1.06;
  * cannot be measured here, so each width is that of the widest common text face.
  */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
-  [/[\p{M}\u200d]/u, 0],
-  [/[ .,:;'!·ijl]/, 0.31],
-  [/[-()/"Ifrt]/, 0.44],
+  [/[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u, 0],
+  [/[ .,:;'‘’!·ijl]/, 0.31],
+  [/[-()/"“”Ifrt]/, 0.44],
   [/[mw]/, 0.92],
   [/[MW@%ÆŒæœЖМФШЩЫЮ]/, 1.04],
   [/[a-zß-ÿ0-9=×–]/, 0.62],
@@ -42,8 +42,8 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
 ];
 const EMOJI_WIDTH = 1.3;
 
-/** A character with its combining marks, or a sequence of emoji joined by U+200D. */
-const CHARACTER_CLUSTER = /.(?:\p{M}|\u200d.)*/gu;
+/** A flag, or a character with its combining marks, skin tone and emoji joined by U+200D. */
+const CHARACTER_CLUSTER = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
 
 const characterWidthCache = new Map<string, number>();
 
@@ -92,6 +92,18 @@ export function wrapText(role: TextRole, text: string, maxWidth: number): string
   return lines;
 }
 
+/** Returns a width at which `text` has as many lines as at `maxWidth`, but of similar lengths. */
+export function getBalancedWidth(role: TextRole, text: string, maxWidth: number): number {
+  const textWidth = estimateTextWidth(role, text);
+  if (textWidth <= maxWidth) return maxWidth;
+  const lineCount = wrapText(role, text, maxWidth).length;
+  let width = Math.max(textWidth / lineCount, getLongestWordWidth(role, text));
+  while (width < maxWidth && wrapText(role, text, width).length > lineCount) {
+    width += TEXT_STYLES[role].fontSize;
+  }
+  return Math.min(width, maxWidth);
+}
+
 /** Returns one item for each wrapped line. The first baseline is at y = 0. */
 export function createParagraph(
   role: TextRole,
@@ -105,7 +117,11 @@ export function createParagraph(
   );
 }
 
-export function splitWords(text: string): string[] {
+export function getLongestWordWidth(role: TextRole, text: string): number {
+  return Math.max(0, ...splitWords(text).map((word) => estimateTextWidth(role, word)));
+}
+
+function splitWords(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
 

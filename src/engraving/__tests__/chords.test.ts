@@ -6,7 +6,7 @@ import {
   findLines,
   getCenterX,
 } from './support/engrave';
-import { buildTuplets } from './support/sample-charts';
+import { buildTuplets } from './support/sample-measures';
 
 describe('noteheads', () => {
   test('the snare and the three toms have four staff positions', () => {

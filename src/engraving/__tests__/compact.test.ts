@@ -3,7 +3,8 @@ import { buildChart, buildHairpin, type MeasureSpec } from '@/test/chart-builder
 
 import { buildScore } from '../score/score';
 import { engravePages, engraveSystems, findGlyphNames, findTexts } from './support/engrave';
-import { COVER_CHART, FUNK, repeatSpec, ROCK, TOM_FILL } from './support/sample-charts';
+import { FUNK, repeatSpec, ROCK, TOM_FILL } from './support/sample-measures';
+import { COVER_CHART } from './support/song-charts';
 
 const SIGN_SYMBOLS = { measureRepeat: '%', multiMeasureRest: 'rest' };
 

@@ -1,16 +1,15 @@
 import { getPageGeometry, PAGE_MARGIN } from '../pages/page-geometry';
 import { layoutPages } from '../pages/page-layout';
 import { layoutScreen } from '../screen-layout';
-import { countChangedPixels } from './support/reference-image';
 import {
   BEAMS_CHART,
   BEAT_PATTERNS_CHART,
   CHORDS_CHART,
-  COVER_CHART,
   MARKS_CHART,
-  SONG_CHART,
   WORKSHEET_CHART,
-} from './support/sample-charts';
+} from './support/notation-charts';
+import { countChangedPixels } from './support/reference-image';
+import { COVER_CHART, SONG_CHART } from './support/song-charts';
 
 test.each([
   ['chords', CHORDS_CHART, { measuresPerSystem: 2 }],

@@ -2,7 +2,7 @@ import { getMeasureGrid } from '@/src/chart/slot-grid';
 import { buildMeasure, type MeasureSpec } from '@/test/chart-builders';
 
 import { spellMeasure } from '../rhythm';
-import { buildTuplets } from './support/sample-charts';
+import { buildTuplets } from './support/sample-measures';
 
 const BEAM_SYMBOLS = { begin: '[', continue: '=', end: ']', forwardHook: '>', backwardHook: '<' };
 

@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
 
+import { cycleNote } from '@/src/chart/edits/notes';
 import type { ChartContent } from '@/src/chart/model';
 import { buildChart, buildHairpin, buildMeasure, type MeasureSpec } from '@/test/chart-builders';
 
 import { layoutScreen, type ScreenLayout } from '../screen-layout';
 import { findBounds, findItems, findTexts, getCenterX } from './support/engrave';
-import { FUNK, repeatSpec, ROCK, THIRTY_SECONDS } from './support/sample-charts';
+import { FUNK, repeatSpec, ROCK, THIRTY_SECONDS } from './support/sample-measures';
 
 const PHONE = { width: 61, isEditing: true };
 
@@ -37,6 +38,29 @@ describe('systems', () => {
     expect(
       countMeasures(layoutScreen(buildChart(repeatSpec(FUNK, 5)), { ...PHONE, width: 120 })),
     ).toEqual([4, 1]);
+  });
+
+  test.each([
+    [3, [3]],
+    [4, [2, 2]],
+    [8, [2, 2, 2, 2]],
+  ])('where three measures fit, %i are divided as %j', (measureCount, expected) => {
+    expect(countMeasures(layoutScreen(buildChart(repeatSpec(ROCK, measureCount)), PHONE))).toEqual(
+      expected,
+    );
+  });
+
+  test('a measure that outgrows its grid takes a system of its own', () => {
+    const content = buildChart(repeatSpec(FUNK, 3));
+    layoutScreen(content, PHONE);
+    const edited = replaceMeasure(content, 'm1', { snare: 'd'.repeat(16) });
+    expect(countMeasures(layoutScreen(edited, PHONE))).toEqual([1, 2]);
+  });
+
+  test('a tap reuses the line breaks of the previous layout', () => {
+    const content = buildChart(repeatSpec(FUNK, 6));
+    const { systems } = layoutScreen(content, PHONE);
+    expect(layoutScreen(cycleNote(content, 3, 'tom1', 1), PHONE).systems).toBe(systems);
   });
 
   test('a section starts a system', () => {
@@ -83,11 +107,11 @@ describe('systems', () => {
     ]);
   });
 
-  test('a three-digit measure number stays below the accent on the first beat', () => {
+  test('measure numbers of any length share a baseline and stay clear of a crash', () => {
     const drawing = layoutScreen(buildChart(repeatSpec({ crash: 'a' }, 102)), PHONE).getDrawing(50);
-    expect(findBounds(drawing, 'measureNumber')[1].top).toBeGreaterThan(
-      findBounds(drawing, 'articulation')[1].bottom,
-    );
+    const [first, second] = findBounds(drawing, 'measureNumber');
+    expect(second.bottom).toBe(first.bottom);
+    expect(second.right).toBeLessThan(findBounds(drawing, 'ledgerLine')[1].left);
   });
 
   test('a stem meets the tip of an x head', () => {

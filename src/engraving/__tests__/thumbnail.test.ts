@@ -1,13 +1,13 @@
 import { buildChart } from '@/test/chart-builders';
 
 import { renderThumbnail, THUMBNAIL_HEIGHT } from '../thumbnail';
-import { FUNK, repeatSpec, THIRTY_SECONDS } from './support/sample-charts';
+import { FUNK, repeatSpec, THIRTY_SECONDS } from './support/sample-measures';
 
 const FIRST_TWO = { startMeasureIndex: 0, measureCount: 2, width: 70 };
 
-test('a groove is three paths', () => {
+test('a groove is one path', () => {
   const { svg } = renderThumbnail(buildChart([{ ...FUNK, crash: 'a' }, FUNK]), FIRST_TWO);
-  expect(svg.match(/<\w+/g)).toEqual(['<svg', '<g', '<path', '<path', '<path']);
+  expect(svg.match(/<\w+/g)).toEqual(['<svg', '<g', '<path']);
 });
 
 test('notation that is too wide keeps the size of the image', () => {
@@ -36,9 +36,5 @@ test('the palette colours its roles and the rest is currentColor', () => {
     ...FIRST_TWO,
     palette: { staffLine: 'gray' },
   });
-  expect(svg.match(/(fill|stroke)="\w+"/g)).toEqual([
-    'fill="none"',
-    'stroke="gray"',
-    'fill="currentColor"',
-  ]);
+  expect(svg.match(/fill="\w+"/g)).toEqual(['fill="gray"', 'fill="currentColor"']);
 });

@@ -22,6 +22,15 @@ export interface EventShape {
   readonly stem: { readonly top: number; readonly bottom: number } | undefined;
   /** The top of the rest or the grace notes, which a beam from the left must clear, or Infinity. */
   readonly obstacleTop: number;
+  /** One entry for each of the few beam heights at which the shape has been drawn. */
+  readonly drawingCache: EventDrawing[];
+}
+
+export interface EventDrawing {
+  readonly stemTop: number;
+  readonly items: readonly DisplayItem[];
+  /** The bottom of a further mark above the stem. */
+  readonly nextMarkY: number;
 }
 
 const REST_GLYPHS: Readonly<Record<NoteValue, GlyphName>> = {
@@ -34,6 +43,8 @@ const REST_GLYPHS: Readonly<Record<NoteValue, GlyphName>> = {
 };
 const REST_STEP = 4;
 const OPEN_CIRCLE_SCALE = 0.75;
+/** Keeps a grace note visibly closer to its own chord than to the previous one. */
+const GRACE_NOTE_PADDING = 0.35;
 
 // A cache key is a number with one digit for each piece: 0 for no note, or its articulation.
 const ARTICULATION_DIGITS = Object.fromEntries(
@@ -70,7 +81,7 @@ function buildRestShape({ value, isDotted }: SpelledEvent): EventShape {
   const items: DisplayItem[] = [createGlyph('rest', REST_GLYPHS[value], 0, getStepY(REST_STEP))];
   if (isDotted) items.push(...drawDots([REST_STEP], items));
   const bounds = getUnionBounds(items);
-  return { items, marks: [], bounds, stem: undefined, obstacleTop: bounds.top };
+  return { items, marks: [], bounds, stem: undefined, obstacleTop: bounds.top, drawingCache: [] };
 }
 
 function buildChordShape(event: SpelledEvent): EventShape {
@@ -90,12 +101,15 @@ function buildChordShape(event: SpelledEvent): EventShape {
   items.push(...graceItems);
 
   const marks = listMarks(event);
+  const bounds = getUnionBounds([...items, ...marks]);
+  if (graceItems.length > 0) bounds.left -= GRACE_NOTE_PADDING;
   return {
     items,
     marks,
-    bounds: getUnionBounds([...items, ...marks]),
+    bounds,
     stem: { top: stem.top, bottom: heads[0].stemAnchorY },
     obstacleTop: getUnionBounds(graceItems).top,
+    drawingCache: [],
   };
 }
 

@@ -113,7 +113,7 @@ function drawDrag(firstNotes: readonly Note[], secondNotes: readonly Note[]): Gr
 }
 
 function drawGraceChord(heads: readonly Notehead[], stemTop: number): DisplayItem[] {
-  return [...drawNoteheads(heads), createStem(0, stemTop, heads[0].stemAnchorY, SCALE)];
+  return [...drawNoteheads(heads), createStem(stemTop, heads[0].stemAnchorY, SCALE)];
 }
 
 function getStemTop(heads: readonly Notehead[]): number {

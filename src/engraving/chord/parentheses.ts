@@ -1,11 +1,15 @@
+import { clamp } from 'es-toolkit';
+
 import { filterItemsInBand, getUnionBounds } from '../bounds';
 import { createGlyph, type DisplayItem } from '../display-list';
 import { GLYPHS } from '../generated/glyphs';
 import type { Notehead } from './noteheads';
 
-const HEAD_GAP = 0.05;
+const HEAD_GAP = 0.08;
+/** Makes a parenthesis reach well past the staff lines on both sides of its head. */
+const MAX_SCALE = 1.15;
 /** Makes a parenthesis no taller than a head, so that those of stacked ghosts do not overlap. */
-const STACKED_SCALE = 0.68;
+const MIN_SCALE = 0.68;
 
 /** Encloses each ghost head, together with any of `obstacles` at the same height. */
 export function drawParentheses(
@@ -16,11 +20,11 @@ export function drawParentheses(
   const ghosts = heads.filter((head) => head.note.articulation === 'ghost');
   const items: DisplayItem[] = [];
   for (const ghost of ghosts) {
-    const isStacked = ghosts.some(
-      (other) => other !== ghost && Math.abs(other.step - ghost.step) <= 2,
-    );
-    const scale = isStacked ? STACKED_SCALE : 1;
     const { y } = ghost.item;
+    const distances = ghosts.map((other) =>
+      other === ghost ? Infinity : Math.abs(other.item.y - y),
+    );
+    const scale = clamp(Math.min(...distances) * MIN_SCALE, MIN_SCALE, MAX_SCALE);
     const halfHeight = leftGlyph.bottom * scale;
     const enclosedItems = filterItemsInBand(
       [...obstacles, ...items],

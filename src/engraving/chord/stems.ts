@@ -32,9 +32,8 @@ export function getBeamStackHeight(beamCount: number): number {
   return Math.max(0, beamCount * BEAM_DISTANCE - beamSpacing);
 }
 
-export function createStem(columnX: number, top: number, bottom: number, scale = 1): RectangleItem {
-  const x = columnX + STEM_LEFT_X * scale;
-  return createRectangle('stem', x, top, stemThickness * scale, bottom - top);
+export function createStem(top: number, bottom: number, scale = 1): RectangleItem {
+  return createRectangle('stem', STEM_LEFT_X * scale, top, stemThickness * scale, bottom - top);
 }
 
 /** Finds the shortest stem that keeps its flag or beams clear of `chordItems` and of a tremolo. */

@@ -1,7 +1,6 @@
 import { BEAM_DISTANCE, getBeamStackHeight, STEM_LEFT_X } from '../chord/stems';
 import { createRectangle, type DisplayItem } from '../display-list';
 import { ENGRAVING_DEFAULTS } from '../generated/glyphs';
-import type { BeamState } from '../rhythm';
 import type { Column } from './columns';
 
 const { beamThickness, stemThickness } = ENGRAVING_DEFAULTS;
@@ -11,75 +10,69 @@ const HOOK_LENGTH = 1.1;
 /** The largest part of the gap to the facing stem that a partial beam covers. */
 const MAX_HOOK_FRACTION = 0.6;
 
-export interface BeamGroup {
-  /** The top of the primary beam. */
-  y: number;
-  stems: { columnIndex: number; states: readonly BeamState[] }[];
+/** Sets the `stemTop` of each beamed column to the top of its group's primary beam. */
+export function extendStemsToBeams(columns: readonly Column[]): void {
+  let firstIndex = 0;
+  for (let index = 0; index < columns.length; index++) {
+    const { beams } = columns[index];
+    if (beams.length === 0) continue;
+    if (beams[0] === 'begin') firstIndex = index;
+    if (beams[0] !== 'end') continue;
+    const beamY = findBeamY(columns, firstIndex, index);
+    for (let memberIndex = firstIndex; memberIndex <= index; memberIndex++) {
+      columns[memberIndex].stemTop = beamY;
+    }
+  }
 }
 
-/** Finds the beamed groups and extends the `stemTop` of their columns to the beam. */
-export function layoutBeams(columns: readonly Column[]): BeamGroup[] {
-  const groups: BeamGroup[] = [];
-  let stems: BeamGroup['stems'] = [];
-  columns.forEach(({ event }, columnIndex) => {
-    if (!event || event.beams.length === 0) return;
-    stems.push({ columnIndex, states: event.beams });
-    if (event.beams[0] !== 'end') return;
-    const y = findBeamY(columns.slice(stems[0].columnIndex, columnIndex + 1));
-    for (const stem of stems) columns[stem.columnIndex].stemTop = y;
-    groups.push({ y, stems });
-    stems = [];
-  });
-  return groups;
-}
-
-function findBeamY(columns: readonly Column[]): number {
+function findBeamY(columns: readonly Column[], firstIndex: number, lastIndex: number): number {
   let y = Infinity;
   let beamCount = 1;
-  columns.forEach(({ event, shape }, index) => {
-    if (!event || !shape) return;
-    if (shape.stem) y = Math.min(y, shape.stem.top);
-    beamCount = Math.max(beamCount, event.beams.length);
-    if (index > 0 && shape.obstacleTop !== Infinity) {
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const { beams, shape } = columns[index];
+    if (!shape) continue;
+    if (shape.stem && shape.stem.top < y) y = shape.stem.top;
+    if (beams.length > beamCount) beamCount = beams.length;
+    if (index > firstIndex && shape.obstacleTop !== Infinity) {
       y = Math.min(y, shape.obstacleTop - OBSTACLE_CLEARANCE - getBeamStackHeight(beamCount));
     }
-  });
+  }
   return y;
 }
 
-export function drawBeamGroup(
+/** Appends the beams of a measure to `items`. */
+export function drawBeams(
   items: DisplayItem[],
-  { y, stems }: BeamGroup,
+  columns: readonly Column[],
   columnXs: readonly number[],
 ): void {
-  const stemXs = stems.map(({ columnIndex }) => columnXs[columnIndex] + STEM_LEFT_X);
   const startXByLevel: number[] = [];
-  const addBeam = (level: number, x: number, width: number): void => {
-    items.push(createRectangle('beam', x, y + level * BEAM_DISTANCE, width, beamThickness));
-  };
+  for (let index = 0; index < columns.length; index++) {
+    const { beams, stemTop } = columns[index];
+    const stemX = columnXs[index] + STEM_LEFT_X;
+    for (let level = 0; level < beams.length; level++) {
+      const state = beams[level];
+      if (state === 'begin') startXByLevel[level] = stemX;
+      if (state === 'begin' || state === 'continue') continue;
 
-  stems.forEach(({ states }, index) => {
-    const x = stemXs[index];
-    for (let level = 0; level < states.length; level++) {
-      switch (states[level]) {
-        case 'begin':
-          startXByLevel[level] = x;
-          break;
-        case 'end':
-          addBeam(level, startXByLevel[level], x + stemThickness - startXByLevel[level]);
-          break;
-        case 'forwardHook':
-          addBeam(level, x, getHookLength(stemXs[index + 1] - x));
-          break;
-        case 'backwardHook': {
-          const length = getHookLength(x - stemXs[index - 1]);
-          addBeam(level, x + stemThickness - length, length);
-        }
-      }
+      const width =
+        state === 'end'
+          ? stemX + stemThickness - startXByLevel[level]
+          : getHookLength(columns, columnXs, index, state === 'forwardHook' ? 1 : -1);
+      const x = state === 'forwardHook' ? stemX : stemX + stemThickness - width;
+      items.push(createRectangle('beam', x, stemTop + level * BEAM_DISTANCE, width, beamThickness));
     }
-  });
+  }
 }
 
-function getHookLength(stemGap: number): number {
+function getHookLength(
+  columns: readonly Column[],
+  columnXs: readonly number[],
+  columnIndex: number,
+  direction: 1 | -1,
+): number {
+  let facingIndex = columnIndex + direction;
+  while (columns[facingIndex].beams.length === 0) facingIndex += direction;
+  const stemGap = Math.abs(columnXs[facingIndex] - columnXs[columnIndex]);
   return Math.min(HOOK_LENGTH, stemGap * MAX_HOOK_FRACTION);
 }

@@ -6,7 +6,7 @@ import { getBeatTicks, TICKS_PER_QUARTER, type SlotGrid } from '@/src/chart/slot
 
 import { HEAD_CENTER_X } from '../chord/noteheads';
 import { estimateTextWidth } from '../text';
-import { createColumn, type Column } from './columns';
+import { createEmptyColumn, type Column } from './columns';
 
 export type LabelRole = 'sticking' | 'count';
 
@@ -37,8 +37,8 @@ export function addCounts(columns: Column[], grid: SlotGrid): void {
   }
 }
 
-function hasOnset({ event }: Column): boolean {
-  return event !== undefined && event.notes.length > 0;
+function hasOnset({ shape }: Column): boolean {
+  return shape?.stem !== undefined;
 }
 
 /** Divides the gap that contains `tick` in proportion to time. */
@@ -49,12 +49,11 @@ function insertColumn(columns: Column[], tick: number, grid: SlotGrid): void {
   const endTick = columns.at(index + 1)?.tick ?? grid.durationTicks;
   const naturalGap = (previous.naturalGap * (endTick - tick)) / (endTick - previous.tick);
   previous.naturalGap -= naturalGap;
-  columns.splice(index + 1, 0, createColumn(tick, naturalGap));
+  columns.splice(index + 1, 0, createEmptyColumn(tick, naturalGap));
 }
 
-function getSyllable({ tick, event }: Column, grid: SlotGrid): string | undefined {
-  const tripletSyllable =
-    event?.tuplet && TUPLET_SYLLABLES[event.tuplet.unit][tick % TICKS_PER_QUARTER];
+function getSyllable({ tick, tuplet }: Column, grid: SlotGrid): string | undefined {
+  const tripletSyllable = tuplet && TUPLET_SYLLABLES[tuplet.unit][tick % TICKS_PER_QUARTER];
   return tripletSyllable ?? getCountSyllable(grid.timeSig, tick);
 }
 
@@ -62,6 +61,8 @@ function setLabel(column: Column, role: LabelRole, text: string | undefined): vo
   if (text === undefined) return;
   const halfWidth = estimateTextWidth(role, text) / 2;
   column[role] = text;
-  column.left = Math.min(column.left, HEAD_CENTER_X - halfWidth);
-  column.right = Math.max(column.right, HEAD_CENTER_X + halfWidth);
+  column.extent = {
+    left: Math.min(column.extent.left, HEAD_CENTER_X - halfWidth),
+    right: Math.max(column.extent.right, HEAD_CENTER_X + halfWidth),
+  };
 }

@@ -1,22 +1,19 @@
 import { TICKS_PER_QUARTER } from '@/src/chart/slot-grid';
 
-import type { EventShape } from '../chord/event-shape';
+import { getEventShape, type EventShape } from '../chord/event-shape';
 import { HEAD_CENTER_X } from '../chord/noteheads';
 import type { SpelledEvent } from '../rhythm';
 
 /** Everything that is written at one tick of a measure. */
-export interface Column {
-  tick: number;
-  /** Undefined, like `shape`, in a column that holds no chord or rest. */
-  event: SpelledEvent | undefined;
+export interface Column extends Pick<SpelledEvent, 'tick' | 'beams' | 'tuplet'> {
+  /** Undefined in a column that holds no chord or rest. */
   shape: EventShape | undefined;
-  /** The end of the stem, which reaches the primary beam. 0 without a stem. */
+  /** The top of the primary beam over the column, otherwise of its stem, otherwise 0. */
   stemTop: number;
   sticking: string | undefined;
   count: string | undefined;
-  /** Horizontal extent, relative to the column's x. */
-  left: number;
-  right: number;
+  /** Of the shape and the labels, relative to the column's x. */
+  extent: { readonly left: number; readonly right: number };
   /** Distance to the next column or the barline, before the system is stretched. */
   naturalGap: number;
 }
@@ -29,34 +26,52 @@ const TICKS_PER_SIXTEENTH = TICKS_PER_QUARTER / 4;
 /** Below this fraction of their natural size, gaps no longer show which notes are longer. */
 const MIN_STRETCH = 0.6;
 
-export function getNaturalGap(durationTicks: number): number {
-  return SIXTEENTH_GAP * Math.sqrt(durationTicks / TICKS_PER_SIXTEENTH);
+export function createEventColumns(events: readonly SpelledEvent[]): Column[] {
+  const columns: Column[] = [];
+  for (let index = 0; index < events.length; index++)
+    columns.push(createEventColumn(events[index]));
+  return columns;
 }
 
-export function createColumn(
-  tick: number,
-  naturalGap: number,
-  event?: SpelledEvent,
-  shape?: EventShape,
-): Column {
+function createEventColumn(event: SpelledEvent): Column {
+  const shape = getEventShape(event);
   return {
-    tick,
-    event,
+    tick: event.tick,
+    beams: event.beams,
+    tuplet: event.tuplet,
     shape,
-    stemTop: shape?.stem?.top ?? 0,
+    stemTop: shape.stem ? shape.stem.top : 0,
     sticking: undefined,
     count: undefined,
-    left: shape ? shape.bounds.left : HEAD_CENTER_X,
-    right: shape ? shape.bounds.right : HEAD_CENTER_X,
+    extent: shape.bounds,
+    naturalGap: SIXTEENTH_GAP * Math.sqrt(event.durationTicks / TICKS_PER_SIXTEENTH),
+  };
+}
+
+export function createEmptyColumn(tick: number, naturalGap: number, left = HEAD_CENTER_X): Column {
+  return {
+    tick,
+    beams: [],
+    tuplet: undefined,
+    shape: undefined,
+    stemTop: 0,
+    sticking: undefined,
+    count: undefined,
+    extent: { left, right: HEAD_CENTER_X },
     naturalGap,
   };
 }
 
 /** Returns the smallest distance from each column to the next one or to the barline. */
 export function listMinGaps(columns: readonly Column[]): number[] {
-  return columns.map(({ right, naturalGap }, index) => {
+  const minGaps: number[] = [];
+  for (let index = 0; index < columns.length; index++) {
+    const { extent, naturalGap } = columns[index];
     const padding =
-      index + 1 < columns.length ? COLUMN_PADDING - columns[index + 1].left : BARLINE_PADDING;
-    return Math.max(right + padding, naturalGap * MIN_STRETCH);
-  });
+      index + 1 < columns.length
+        ? COLUMN_PADDING - columns[index + 1].extent.left
+        : BARLINE_PADDING;
+    minGaps.push(Math.max(extent.right + padding, naturalGap * MIN_STRETCH));
+  }
+  return minGaps;
 }

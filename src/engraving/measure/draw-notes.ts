@@ -1,8 +1,8 @@
-import { createStem } from '../chord/stems';
-import { translateItem, type DisplayItem } from '../display-list';
-import { drawBeamGroup } from './beams';
+import { getEventDrawing } from '../chord/event-drawing';
+import { createGroup, type DisplayItem } from '../display-list';
+import { drawBeams } from './beams';
 import type { MeasureLayout } from './measure-layout';
-import { drawMarks, drawTuplet, getFirstMarkY } from './stem-marks';
+import { drawTuplet } from './tuplets';
 
 export interface MeasureDrawing {
   items: DisplayItem[];
@@ -10,31 +10,27 @@ export interface MeasureDrawing {
   top: number;
 }
 
-/** Draws the chords, rests, beams and stem marks of a measure whose columns are at `columnXs`. */
-export function drawNotes(layout: MeasureLayout, columnXs: readonly number[]): MeasureDrawing {
+/** Draws the chords, rests, beams and tuplets of a measure whose columns are at `columnXs`. */
+export function drawNotes({ columns }: MeasureLayout, columnXs: readonly number[]): MeasureDrawing {
   const items: DisplayItem[] = [];
   let top = 0;
   let tupletX = 0;
   let tupletY = 0;
-  layout.columns.forEach(({ event, shape, stemTop }, columnIndex) => {
-    if (!event || !shape) return;
-    const x = columnXs[columnIndex];
-    for (let index = 0; index < shape.items.length; index++) {
-      items.push(translateItem(shape.items[index], x));
-    }
-    if (shape.stem) items.push(createStem(x, stemTop, shape.stem.bottom));
+  for (let index = 0; index < columns.length; index++) {
+    const { shape, stemTop, tuplet } = columns[index];
+    if (!shape) continue;
+    const x = columnXs[index];
+    const drawing = getEventDrawing(shape, stemTop);
+    items.push(createGroup('event', drawing.items, x, 0));
 
-    let nextMarkY = getFirstMarkY(stemTop);
-    if (shape.marks.length > 0) nextMarkY = drawMarks(items, shape.marks, x, nextMarkY);
-
-    const { tuplet } = event;
+    let { nextMarkY } = drawing;
     if (tuplet) {
       if (tuplet.isFirst) tupletX = x;
       tupletY = tuplet.isFirst ? nextMarkY : Math.min(tupletY, nextMarkY);
       if (tuplet.isLast) nextMarkY = drawTuplet(items, tuplet, tupletX, x, tupletY);
     }
     if (nextMarkY < top) top = nextMarkY;
-  });
-  for (const group of layout.beamGroups) drawBeamGroup(items, group, columnXs);
+  }
+  drawBeams(items, columns, columnXs);
   return { items, top };
 }

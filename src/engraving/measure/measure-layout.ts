@@ -1,18 +1,22 @@
 import type { Measure } from '@/src/chart/model';
 import type { SlotGrid } from '@/src/chart/slot-grid';
 
-import { getEventShape } from '../chord/event-shape';
 import { spellMeasure } from '../rhythm';
 import { STAFF_HEIGHT } from '../staff-positions';
-import { layoutBeams, type BeamGroup } from './beams';
+import { extendStemsToBeams } from './beams';
 import { addCounts, addStickings } from './column-labels';
-import { BARLINE_PADDING, createColumn, getNaturalGap, listMinGaps, type Column } from './columns';
+import {
+  BARLINE_PADDING,
+  createEmptyColumn,
+  createEventColumns,
+  listMinGaps,
+  type Column,
+} from './columns';
 import { SIGN_WIDTHS, type MeasureSign } from './measure-signs';
 
 /** What a measure holds, independent of its position and width. */
 export interface MeasureLayout {
   readonly columns: readonly Readonly<Column>[];
-  readonly beamGroups: readonly BeamGroup[];
   /** A sign that is centred between the barlines in place of notes. */
   readonly sign: MeasureSign | undefined;
   /** Distance from the opening barline to the first column. */
@@ -43,7 +47,10 @@ export function getMeasureLayout(
   if (entry?.grid === grid && entry.showCounts === showCounts) return entry.layout;
 
   const isEmpty = measure.notes.length === 0;
-  const columns = isEmpty ? [createSignColumn('wholeRest')] : listEventColumns(measure, grid);
+  const columns = isEmpty
+    ? [createSignColumn('wholeRest')]
+    : createEventColumns(spellMeasure(measure, grid));
+  extendStemsToBeams(columns);
   if (measure.stickings) addStickings(columns, measure.stickings, grid);
   if (showCounts) addCounts(columns, grid);
   const layout = buildLayout(columns, isEmpty ? 'wholeRest' : undefined);
@@ -55,28 +62,22 @@ export function getSignLayout(sign: MeasureSign): MeasureLayout {
   return buildLayout([createSignColumn(sign)], sign);
 }
 
-function listEventColumns(measure: MeasureNotes, grid: SlotGrid): Column[] {
-  return spellMeasure(measure, grid).map((event) =>
-    createColumn(event.tick, getNaturalGap(event.durationTicks), event, getEventShape(event)),
-  );
-}
-
 function createSignColumn(sign: MeasureSign): Column {
-  return { ...createColumn(0, SIGN_WIDTHS[sign]), left: 0 };
+  return createEmptyColumn(0, SIGN_WIDTHS[sign], 0);
 }
 
 function buildLayout(columns: Column[], sign: MeasureSign | undefined): MeasureLayout {
   let bottom = STAFF_HEIGHT;
   let hasLabels = false;
-  for (const { shape, sticking, count } of columns) {
+  for (let index = 0; index < columns.length; index++) {
+    const { shape, sticking, count } = columns[index];
     if (shape && shape.bounds.bottom > bottom) bottom = shape.bounds.bottom;
     if (sticking ?? count) hasLabels = true;
   }
   return {
     columns,
-    beamGroups: layoutBeams(columns),
     sign,
-    leadingGap: BARLINE_PADDING - columns[0].left,
+    leadingGap: BARLINE_PADDING - columns[0].extent.left,
     minGaps: listMinGaps(columns),
     hasLabels,
     bottom,

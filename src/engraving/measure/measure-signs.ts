@@ -10,7 +10,7 @@ export type MeasureSign = 'wholeRest' | 'measureRepeat' | 'multiMeasureRest';
 
 /** Natural widths. At the smallest stretch, a multi-measure rest is still over 6 spaces long. */
 export const SIGN_WIDTHS: Readonly<Record<MeasureSign, number>> = {
-  wholeRest: 10,
+  wholeRest: 12,
   measureRepeat: 11,
   multiMeasureRest: 14,
 };

@@ -3,7 +3,13 @@ import type { ChartContent } from '@/src/chart/model';
 import { getUnionBounds } from '../bounds';
 import { translateItems, type DisplayItem } from '../display-list';
 import type { Layer } from '../svg';
-import { createParagraph, createText, getLineHeight, getTextAscent } from '../text';
+import {
+  createParagraph,
+  createText,
+  getBalancedWidth,
+  getLineHeight,
+  getTextAscent,
+} from '../text';
 import { drawDrumKey } from './drum-key';
 import { NORMAL_STAFF_SPACE, PAGE_MARGIN } from './page-geometry';
 
@@ -25,7 +31,8 @@ export function drawTitleHeader(
   showDrumKey: boolean,
 ): PageHeader {
   const width = lineWidth / NORMAL_STAFF_SPACE;
-  const lines = createParagraph('title', content.title, width / 2, width, 'middle');
+  const titleWidth = getBalancedWidth('title', content.title, width);
+  const lines = createParagraph('title', content.title, width / 2, titleWidth, 'middle');
   const items = translateItems(lines, 0, getTextAscent('title'));
   const key = showDrumKey ? drawDrumKey(content, width) : undefined;
   if (key) {

@@ -20,6 +20,8 @@ interface Spacing {
 
 const MIN_SPACING: Spacing = { staffDistance: 14, markGap: 2 };
 const MAX_SPACING: Spacing = { staffDistance: 19, markGap: 5 };
+/** Added between the header and the first system of a page that has room, in points. */
+const MAX_HEADER_PADDING = 12;
 
 /** Returns the height that `systems` need at their closest, in points. */
 export function getMinStackHeight(systems: readonly PrintedSystem[]): number {
@@ -38,9 +40,10 @@ export function spreadSystems(
   const minDistances = listStaffDistances(systems, MIN_SPACING);
   const maxDistances = listStaffDistances(systems, MAX_SPACING);
   const spareHeight = bottom - top - getMinStackHeight(systems);
-  const fraction = clamp(spareHeight / (sum(maxDistances) - sum(minDistances)), 0, 1);
+  const maxAddedHeight = MAX_HEADER_PADDING + sum(maxDistances) - sum(minDistances);
+  const fraction = clamp(spareHeight / maxAddedHeight, 0, 1);
 
-  let y = top - systems[0].top * systems[0].staffSpace;
+  let y = top + MAX_HEADER_PADDING * fraction - systems[0].top * systems[0].staffSpace;
   return systems.map((system, index) => {
     if (index > 0)
       y += minDistances[index - 1] * (1 - fraction) + maxDistances[index - 1] * fraction;

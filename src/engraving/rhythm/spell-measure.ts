@@ -38,9 +38,7 @@ export function spellMeasure(measure: Pick<Measure, 'notes'>, grid: SlotGrid): S
   if (measure.notes.length === 0) return [createRest(0, grid.durationTicks, 1, false)];
 
   const { slots, timeSig } = grid;
-  const notesBySlot = new Array<Note[] | undefined>(slots.length);
-  for (const note of measure.notes) (notesBySlot[note.slot] ??= []).push(note);
-
+  const notesBySlot = groupNotesBySlot(measure.notes, slots.length);
   const events: SpelledEvent[] = [];
   let slot = 0;
   let endTick = 0;
@@ -64,7 +62,7 @@ export function spellMeasure(measure: Pick<Measure, 'notes'>, grid: SlotGrid): S
       events.pop();
       events.push(createRest(startTick - beatTicks, 2 * beatTicks, 2, eighthCount === 3));
     } else {
-      events.push(...spellBeat(type, chords, startTick));
+      appendBeatEvents(events, getBeatValues(type, chords), chords, startTick);
     }
   });
   return events;
@@ -76,23 +74,45 @@ interface Chord {
   notes: Note[];
 }
 
-function spellBeat(type: BeatType, chords: readonly Chord[], startTick: number): SpelledEvent[] {
-  // Two bits for each division: no onset, an onset or a diddle.
+function groupNotesBySlot(notes: readonly Note[], slotCount: number): (Note[] | undefined)[] {
+  const notesBySlot = new Array<Note[] | undefined>(slotCount);
+  for (let index = 0; index < notes.length; index++) {
+    const note = notes[index];
+    const slotNotes = notesBySlot[note.slot];
+    if (slotNotes) slotNotes.push(note);
+    else notesBySlot[note.slot] = [note];
+  }
+  return notesBySlot;
+}
+
+function getBeatValues(type: BeatType, chords: readonly Chord[]): BeamedValue[] {
+  // Two bits for each division: one for a diddle and one for any other onset.
   let cacheKey = 0;
-  for (const { division, notes } of chords)
+  for (let chordIndex = 0; chordIndex < chords.length; chordIndex++) {
+    const { division, notes } = chords[chordIndex];
     cacheKey |= (notes.some(isDiddle) ? 2 : 1) << (2 * division);
+  }
 
   let values = type.cache.get(cacheKey);
   if (!values) {
     values = beamBeat(listValues(type, chords));
     type.cache.set(cacheKey, values);
   }
+  return values;
+}
 
+function appendBeatEvents(
+  events: SpelledEvent[],
+  values: readonly BeamedValue[],
+  chords: readonly Chord[],
+  startTick: number,
+): void {
   let chordIndex = 0;
-  return values.map(({ tick, durationTicks, value, isDotted, isRest, beams, tuplet }) => {
+  for (let index = 0; index < values.length; index++) {
+    const { tick, durationTicks, value, isDotted, isRest, beams, tuplet } = values[index];
     const notes = isRest ? [] : chords[chordIndex++].notes;
-    return { tick: startTick + tick, durationTicks, value, isDotted, notes, beams, tuplet };
-  });
+    events.push({ tick: startTick + tick, durationTicks, value, isDotted, notes, beams, tuplet });
+  }
 }
 
 function listValues(type: BeatType, chords: readonly Chord[]): BeatValue[] {

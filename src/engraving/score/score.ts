@@ -40,19 +40,13 @@ export function buildScore(content: ChartContent, isCompact = false): Score {
   const staffMeasures = measures.map((measure, measureIndex) =>
     createStaffMeasure(measure, measureIndex, getMeasureTimeSig(content, measure)),
   );
-  const sectionLabels = listPlayedSections(content).map(
-    ({ startIndex, name, playedMeasureCount }) =>
-      [
-        startIndex,
-        `${name.toUpperCase()} · ${formatPlayedMeasureCount(playedMeasureCount)}`,
-      ] as const,
-  );
+  const hasSections = measures.some((measure) => measure.section !== undefined);
   return {
     staffMeasures: isCompact ? compactStaffMeasures(staffMeasures, hasHairpin) : staffMeasures,
     hairpins,
     hasHairpin,
     endings: listEndingBrackets(measures),
-    sectionLabels: new Map(sectionLabels),
+    sectionLabels: new Map(hasSections ? listSectionLabels(content) : []),
     swing:
       content.swing && isSwingAudible(content.swing, staffMeasures) ? content.swing : undefined,
   };
@@ -76,6 +70,13 @@ export function sliceScore(score: Score, startIndex: number, endIndex: number): 
     nextTimeSig: next?.timeSig,
     closingBarline: getBarlineBefore(next),
   };
+}
+
+function listSectionLabels(content: ChartContent): [measureIndex: number, label: string][] {
+  return listPlayedSections(content).map(({ startIndex, name, playedMeasureCount }) => [
+    startIndex,
+    `${name.toUpperCase()} · ${formatPlayedMeasureCount(playedMeasureCount)}`,
+  ]);
 }
 
 function getBarlineBefore(next: StaffMeasure | undefined): SystemContent['closingBarline'] {

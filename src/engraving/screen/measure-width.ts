@@ -1,6 +1,6 @@
 /** Estimates widths from one pass over the notes, which is far cheaper than laying them out. */
-import type { Articulation, Measure } from '@/src/chart/model';
-import { getMeasureGrid, TICKS_PER_EIGHTH, type SlotGrid } from '@/src/chart/slot-grid';
+import type { Articulation, Note } from '@/src/chart/model';
+import { getSlotGrid, TICKS_PER_EIGHTH } from '@/src/chart/slot-grid';
 
 import { SIGN_WIDTHS } from '../measure/measure-signs';
 import type { StaffMeasure } from '../score/staff-measures';
@@ -18,54 +18,42 @@ const MIN_EDITING_SCALE = 0.78;
 const ORNAMENT_WIDTHS: Readonly<Record<Articulation, number>> = {
   normal: 0,
   accent: 0,
-  ghost: 0.9,
-  flam: 1.8,
+  ghost: 1.1,
+  flam: 2.1,
   rim: 0,
-  accentedFlam: 1.8,
-  drag: 2.3,
+  accentedFlam: 2.1,
+  drag: 2.6,
   diddle: 0.5,
   buzz: 0.5,
   bell: 0,
 };
 
-interface WidthEstimate {
-  timeSig: string;
-  reading: number;
-  editing: number;
-}
-
-const estimateCache = new WeakMap<Measure, WidthEstimate>();
-
 /** With `isEditing`, the width holds a note on every slot, so that it rarely changes on a tap. */
-export function estimateMeasureWidth(staffMeasure: StaffMeasure, isEditing: boolean): number {
-  const { measure, timeSig, sign } = staffMeasure;
+export function estimateMeasureWidth(
+  { measure, timeSig, sign }: StaffMeasure,
+  isEditing: boolean,
+): number {
   if (sign) return SIGN_WIDTHS[sign] * SIGN_STRETCH + BARLINE_WIDTH;
 
-  let estimate = estimateCache.get(measure);
-  if (estimate?.timeSig !== timeSig) {
-    estimate = buildEstimate(measure, getMeasureGrid(staffMeasure, measure));
-    estimateCache.set(measure, estimate);
-  }
-  return isEditing ? estimate.editing : estimate.reading;
+  const { slots, durationTicks } = getSlotGrid(timeSig, measure.subdivision, measure.tuplets);
+  const minWidth = durationTicks * MIN_WIDTH_PER_TICK;
+  const notesWidth = estimateNotesWidth(measure.notes, slots.length);
+  const contentWidth = isEditing
+    ? Math.max(minWidth, slots.length * ONSET_WIDTH, notesWidth * MIN_EDITING_SCALE)
+    : Math.max(minWidth, notesWidth);
+  return BARLINE_WIDTH + contentWidth;
 }
 
-function buildEstimate(
-  { notes }: Measure,
-  { timeSig, slots, durationTicks }: SlotGrid,
-): WidthEstimate {
-  const hasOnset = new Array<boolean>(slots.length);
-  let notesWidth = 0;
+function estimateNotesWidth(notes: readonly Note[], slotCount: number): number {
+  const hasOnset = new Array<boolean>(slotCount);
+  let onsetCount = 0;
+  let ornamentsWidth = 0;
   for (let index = 0; index < notes.length; index++) {
     const { slot, articulation } = notes[index];
-    if (articulation !== 'normal') notesWidth += ORNAMENT_WIDTHS[articulation];
-    if (!hasOnset[slot]) notesWidth += ONSET_WIDTH;
+    if (articulation !== 'normal') ornamentsWidth += ORNAMENT_WIDTHS[articulation];
+    if (hasOnset[slot]) continue;
     hasOnset[slot] = true;
+    onsetCount += 1;
   }
-  const minWidth = durationTicks * MIN_WIDTH_PER_TICK;
-  const gridWidth = slots.length * ONSET_WIDTH;
-  return {
-    timeSig,
-    reading: BARLINE_WIDTH + Math.max(minWidth, notesWidth),
-    editing: BARLINE_WIDTH + Math.max(minWidth, gridWidth, notesWidth * MIN_EDITING_SCALE),
-  };
+  return onsetCount * ONSET_WIDTH + ornamentsWidth;
 }

@@ -1,5 +1,5 @@
 import type { StaffMeasure } from '../score/staff-measures';
-import { CLEF, getTimeSigSymbol } from '../system/staff-symbols';
+import { CLEF, getTimeSigSymbol, SYMBOL_PADDING } from '../system/staff-symbols';
 import { estimateMeasureWidth } from './measure-width';
 
 /** `startIndex` and the exclusive `endIndex` are indexes into the score's `staffMeasures`. */
@@ -9,30 +9,54 @@ export interface SystemRange {
   estimatedWidth: number;
 }
 
-/** Puts as many measures on each system as fit `width`, and at least one. */
+const EMPTY_SYSTEM_WIDTH = CLEF.width + SYMBOL_PADDING;
+
 export function breakSystems(
   staffMeasures: readonly StaffMeasure[],
   width: number,
   isEditing: boolean,
 ): SystemRange[] {
-  const ranges: SystemRange[] = [];
-  let range: SystemRange | undefined;
-  let index = 0;
-  while (index < staffMeasures.length) {
-    const staffMeasure = staffMeasures[index];
-    const { measure, timeSig, playCount } = staffMeasure;
-    let addedWidth = estimateMeasureWidth(staffMeasure, isEditing);
-    if (playCount) addedWidth += estimateMeasureWidth(staffMeasures[index + 1], isEditing);
-    if (index === 0 || timeSig !== staffMeasures[index - 1].timeSig)
-      addedWidth += getTimeSigSymbol(timeSig).width;
+  const measureWidths = staffMeasures.map((staffMeasure, index) => {
+    const { timeSig } = staffMeasure;
+    const showsTimeSig = index === 0 || timeSig !== staffMeasures[index - 1].timeSig;
+    const timeSigWidth = showsTimeSig ? getTimeSigSymbol(timeSig).width : 0;
+    return timeSigWidth + estimateMeasureWidth(staffMeasure, isEditing);
+  });
 
-    if (!range || measure.section !== undefined || range.estimatedWidth + addedWidth > width) {
-      range = { startIndex: index, endIndex: index, estimatedWidth: CLEF.width };
-      ranges.push(range);
-    }
-    index += playCount ? 2 : 1;
-    range.endIndex = index;
-    range.estimatedWidth += addedWidth;
+  const ranges: SystemRange[] = [];
+  let startIndex = 0;
+  while (startIndex < staffMeasures.length) {
+    const range = fillSystem(staffMeasures, measureWidths, startIndex, width);
+    ranges.push(range);
+    startIndex = range.endIndex;
   }
   return ranges;
+}
+
+/**
+ * Takes the rest of the section if it fits `width`. Otherwise it takes an even number of measures
+ * where it can, so that two-measure phrases line up from one system to the next.
+ */
+function fillSystem(
+  staffMeasures: readonly StaffMeasure[],
+  measureWidths: readonly number[],
+  startIndex: number,
+  width: number,
+): SystemRange {
+  const range = { startIndex, endIndex: startIndex, estimatedWidth: EMPTY_SYSTEM_WIDTH };
+  let estimatedWidth = EMPTY_SYSTEM_WIDTH;
+  for (let endIndex = startIndex + 1; ; endIndex++) {
+    estimatedWidth += measureWidths[endIndex - 1];
+    if (staffMeasures[endIndex - 1].playCount) continue;
+
+    const isEmpty = range.endIndex === startIndex;
+    if (!isEmpty && estimatedWidth > width) return range;
+    const endsSection =
+      endIndex === staffMeasures.length || staffMeasures[endIndex].measure.section !== undefined;
+    if (isEmpty || endsSection || (endIndex - startIndex) % 2 === 0) {
+      range.endIndex = endIndex;
+      range.estimatedWidth = estimatedWidth;
+    }
+    if (endsSection) return range;
+  }
 }

@@ -22,7 +22,7 @@ export function drawSystem(plan: SystemPlan, { width, marginX, marks }: SystemOp
   const measures = justifyMeasures(plan, width);
   const items = drawStaff(width);
   let top = 0;
-  const itemGroups = measures.map((measure) => {
+  const itemSpans = measures.map((measure) => {
     const { frame, left, contentRight, right } = measure;
     const drawing = drawMeasureContent(measure);
     items.push(
@@ -35,7 +35,7 @@ export function drawSystem(plan: SystemPlan, { width, marginX, marks }: SystemOp
   });
   items.push(...translateItems(plan.courtesy.items, width - plan.courtesy.width));
 
-  const skyline = new Skyline(itemGroups);
+  const skyline = new Skyline(itemSpans);
   if (marks) stackMarksAbove(skyline, plan.content, measures, marginX, marks);
   const marksBelow = drawMarksBelow(measures, plan.content.hairpins);
   items.push(...skyline.marks, ...marksBelow.items);

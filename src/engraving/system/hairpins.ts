@@ -3,6 +3,7 @@ import type { HairpinSpan, SlotPosition } from '@/src/chart/hairpin-spans';
 import { HEAD_WIDTH } from '../chord/noteheads';
 import { createLine, type DisplayItem } from '../display-list';
 import { ENGRAVING_DEFAULTS } from '../generated/glyphs';
+import { BARLINE_PADDING } from '../measure/columns';
 import { getTickX } from './spacing';
 import type { PositionedMeasure } from './types';
 
@@ -27,7 +28,7 @@ export function drawHairpins(
   return hairpins.flatMap(({ hairpin, end }, index) => {
     const startX = startXs[index];
     const endX = findSlotX(measures, end);
-    const left = startX ?? measures[0].columnXs[0];
+    const left = startX ?? measures[0].contentLeft + BARLINE_PADDING;
     const right = Math.min(
       endX === undefined ? systemRight : Math.max(endX + HEAD_WIDTH, left + MIN_HAIRPIN_LENGTH),
       (startXs[index + 1] ?? Infinity) - HAIRPIN_GAP,

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { HairpinSpan } from '@/src/chart/hairpin-spans';
 
 import { HEAD_WIDTH } from '../chord/noteheads';
-import { estimateTextWidth, splitWords } from '../text';
+import { getLongestWordWidth } from '../text';
 import { HAIRPIN_GAP, MIN_HAIRPIN_LENGTH } from './hairpins';
 import type { MeasureFrame } from './types';
 
@@ -27,13 +27,9 @@ export function reserveMarkWidths(
   for (const frame of frames) {
     const { cue } = frame.staffMeasure.measure;
     if (cue === undefined) continue;
-    reserveWidth([{ frame, startTick: 0, endTick: frame.grid.durationTicks }], getMinCueWidth(cue));
+    const width = Math.min(getLongestWordWidth('cue', cue), MAX_CUE_WORD_WIDTH);
+    reserveWidth([{ frame, startTick: 0, endTick: frame.grid.durationTicks }], width);
   }
-}
-
-export function getMinCueWidth(cue: string): number {
-  const wordWidths = splitWords(cue).map((word) => estimateTextWidth('cue', word));
-  return Math.min(Math.max(0, ...wordWidths), MAX_CUE_WORD_WIDTH);
 }
 
 function listHairpinRanges(

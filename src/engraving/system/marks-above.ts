@@ -2,8 +2,9 @@ import type { Swing } from '@/src/chart/model';
 
 import type { DisplayItem } from '../display-list';
 import type { SystemContent } from '../score/score';
-import { createParagraph, createText, estimateTextWidth, getLineHeight } from '../text';
+import { createParagraph, createText, getLineHeight } from '../text';
 import { drawEndingBracket } from './ending-brackets';
+import { drawMeasureNumbers } from './measure-numbers';
 import type { Skyline } from './skyline';
 import { CLEF, SYMBOL_GAP } from './staff-symbols';
 import { drawTempoMark, type Tempo } from './tempo-mark';
@@ -16,9 +17,6 @@ export interface MarkOptions {
   swing?: Swing;
 }
 
-/** How far left of its barline a measure number can start and still clear the last stem. */
-const MAX_NUMBER_OVERHANG = 0.95;
-const NUMBER_INSET = 0.3;
 /** The least height above the staff of a text baseline, and of an ending's line. */
 const MIN_TEXT_RISE = 2.5;
 const MIN_ENDING_RISE = 4.5;
@@ -32,9 +30,7 @@ export function stackMarksAbove(
   marginX: number,
   { numberedMeasureCount, tempo, swing }: MarkOptions,
 ): void {
-  measures.slice(0, numberedMeasureCount).forEach((measure, index) => {
-    skyline.insertItem(drawMeasureNumber(measure, measures[index - 1]));
-  });
+  skyline.addItems(drawMeasureNumbers(measures.slice(0, numberedMeasureCount)));
   for (const { frame, columnXs, right } of measures) {
     const { lastMeasure, playCount } = frame.staffMeasure;
     if (lastMeasure.repeatEnd) {
@@ -54,19 +50,6 @@ export function stackMarksAbove(
     skyline.stackItems(createParagraph('section', content.sectionLabel, 0, marginX), MIN_TEXT_RISE);
   }
   skyline.stackItems(drawTempoMark(CLEF.width + SYMBOL_GAP.width, tempo, swing), MIN_TEXT_RISE);
-}
-
-/** A number is centred on its barline, or follows it where a repeat count ends there. */
-function drawMeasureNumber(
-  { frame, left }: PositionedMeasure,
-  previous: PositionedMeasure | undefined,
-): DisplayItem {
-  const text = String(frame.staffMeasure.measureIndex + 1);
-  if (!previous) return createText('measureNumber', text, 0, 0);
-  const offset = previous.frame.staffMeasure.lastMeasure.repeatEnd
-    ? NUMBER_INSET
-    : -Math.min(estimateTextWidth('measureNumber', text) / 2, MAX_NUMBER_OVERHANG);
-  return createText('measureNumber', text, left + offset, 0);
 }
 
 /** The last lines of all cues share the baseline y = 0. */

@@ -11,6 +11,8 @@ import type { Block, PositionedMeasure } from './types';
 const LABEL_ROLES: readonly LabelRole[] = ['sticking', 'count'];
 const STAFF_GAP = 1;
 const ROW_GAP = 0.4;
+/** One space below the staff, a long hairpin would read as a sixth line. */
+const HAIRPIN_PADDING = 0.6;
 
 /** Draws a row each of stickings, counts and hairpins, and omits the rows that are empty. */
 export function drawMarksBelow(
@@ -31,7 +33,7 @@ export function drawMarksBelow(
   }
 
   if (hairpins.length > 0) {
-    const top = getRowTop();
+    const top = getRowTop() + HAIRPIN_PADDING;
     items.push(...drawHairpins(hairpins, measures, top));
     bottom = top + HAIRPIN_HEIGHT;
   }

@@ -1,16 +1,10 @@
 import { HEAD_WIDTH } from '../chord/noteheads';
 import { CLEF } from './staff-symbols';
-import type { PositionedMeasure, SystemPlan } from './types';
+import type { MeasureFrame, PositionedMeasure, SystemPlan } from './types';
 
 /** Stretches all gaps by one factor so that the system is `width` wide. */
 export function justifyMeasures(plan: SystemPlan, width: number): PositionedMeasure[] {
-  const naturalGaps: number[] = [];
-  const minGaps: number[] = [];
-  for (const frame of plan.frames) {
-    naturalGaps.push(...frame.layout.columns.map((column) => column.naturalGap));
-    minGaps.push(...frame.minGaps);
-  }
-  return positionMeasures(plan, solveStretch(naturalGaps, minGaps, width - plan.fixedWidth));
+  return positionMeasures(plan, solveStretch(plan.frames, width - plan.fixedWidth));
 }
 
 export function getNaturalWidth(plan: SystemPlan): number {
@@ -31,40 +25,41 @@ export function getTickX(
 }
 
 function positionMeasures(plan: SystemPlan, stretch: number): PositionedMeasure[] {
-  let x = CLEF.width;
+  let right = CLEF.width;
   return plan.frames.map((frame) => {
-    const { opening, closing, layout, minGaps } = frame;
-    const left = x;
+    const { opening, closing, layout, leadingGap, minGaps } = frame;
+    const left = right;
     const contentLeft = left + opening.width;
-    x = contentLeft + layout.leadingGap;
-    const columnXs = layout.columns.map((column, index) => {
-      const columnX = x;
-      x += Math.max(minGaps[index], column.naturalGap * stretch);
-      return columnX;
-    });
-    const contentRight = x;
-    x += closing.width;
-    return { frame, left, contentLeft, contentRight, right: x, columnXs };
+    let x = contentLeft + leadingGap;
+    const { columns } = layout;
+    const columnXs: number[] = [];
+    for (let index = 0; index < columns.length; index++) {
+      columnXs.push(x);
+      x += Math.max(minGaps[index], columns[index].naturalGap * stretch);
+    }
+    right = x + closing.width;
+    return { frame, left, contentLeft, contentRight: x, right, columnXs };
   });
 }
 
 /**
- * Returns the factor at which the gaps `max(minGaps[i], factor * naturalGaps[i])` sum to `length`,
- * or 0 when `minGaps` alone fill it.
+ * Returns the factor at which the gaps `max(minGap, factor * naturalGap)` of `frames` sum to
+ * `length`, or 0 when the minimum gaps alone fill it.
  */
-function solveStretch(
-  naturalGaps: readonly number[],
-  minGaps: readonly number[],
-  length: number,
-): number {
+function solveStretch(frames: readonly MeasureFrame[], length: number): number {
   // Each pass fixes the gaps that the previous factor put below their minimum.
   let factor = Infinity;
   for (;;) {
     let flexibleLength = length;
     let naturalLength = 0;
-    for (let index = 0; index < naturalGaps.length; index++) {
-      if (naturalGaps[index] * factor > minGaps[index]) naturalLength += naturalGaps[index];
-      else flexibleLength -= minGaps[index];
+    for (const { layout, minGaps } of frames) {
+      const { columns } = layout;
+      for (let index = 0; index < columns.length; index++) {
+        const { naturalGap } = columns[index];
+        const minGap = minGaps[index];
+        if (naturalGap * factor > minGap) naturalLength += naturalGap;
+        else flexibleLength -= minGap;
+      }
     }
     if (naturalLength === 0) return 0;
     const nextFactor = flexibleLength / naturalLength;

@@ -25,7 +25,9 @@ const { staffLineThickness } = ENGRAVING_DEFAULTS;
 const STAFF_LINE_YS = [0, 2, 4, 6, 8].map(getStepY);
 
 export const NO_SYMBOL = createGap(0);
-export const SYMBOL_GAP = createGap(0.8);
+export const SYMBOL_GAP = createGap(1);
+/** Notes stand this much further from a clef or time signature than from a barline. */
+export const SYMBOL_PADDING = 0.9;
 
 export const CLEF = joinSymbols(SYMBOL_GAP, {
   items: [createGlyph('clef', 'unpitchedPercussionClef1', 0, getStepY(4))],

@@ -2,9 +2,11 @@ import { sum, sumBy } from 'es-toolkit';
 
 import { getSlotGrid } from '@/src/chart/slot-grid';
 
+import { BARLINE_PADDING } from '../measure/columns';
 import { getMeasureLayout, getSignLayout } from '../measure/measure-layout';
 import type { SystemContent } from '../score/score';
 import { reserveMarkWidths } from './mark-widths';
+import { getNumberClearance } from './measure-numbers';
 import {
   BARLINES,
   CLEF,
@@ -12,6 +14,7 @@ import {
   joinSymbols,
   NO_SYMBOL,
   SYMBOL_GAP,
+  SYMBOL_PADDING,
   type StaffSymbol,
 } from './staff-symbols';
 import type { MeasureFrame, SystemPlan } from './types';
@@ -20,6 +23,8 @@ interface PlanOptions {
   showCounts?: boolean;
   /** Announces at the end of the system that the next one starts in another time signature. */
   showCourtesyTimeSig?: boolean;
+  /** Keeps notes clear of a number over every barline. */
+  showAllMeasureNumbers?: boolean;
 }
 
 /** Collects the symbols and width constraints of a system, without positioning anything. */
@@ -33,7 +38,16 @@ export function planSystem(content: SystemContent, options: PlanOptions = {}): S
       : getMeasureLayout(measure, grid, options.showCounts ?? false);
     const opening = getOpeningSymbol(content, index);
     const closing = getClosingBarline(content, index);
-    return { staffMeasure, grid, layout, opening, closing, minGaps: layout.minGaps };
+    const endsWithSymbol = (index === 0 || opening !== NO_SYMBOL) && !measure.repeatStart;
+    const numberPadding =
+      options.showAllMeasureNumbers && index > 0
+        ? getNumberClearance(staffMeasure, staffMeasures[index - 1]) -
+          opening.width -
+          BARLINE_PADDING
+        : 0;
+    const leadingGap =
+      layout.leadingGap + Math.max(endsWithSymbol ? SYMBOL_PADDING : 0, numberPadding);
+    return { staffMeasure, grid, layout, opening, closing, leadingGap, minGaps: layout.minGaps };
   });
   reserveMarkWidths(frames, content.hairpins);
 
@@ -43,10 +57,7 @@ export function planSystem(content: SystemContent, options: PlanOptions = {}): S
   const fixedWidth =
     CLEF.width +
     courtesy.width +
-    sumBy(
-      frames,
-      ({ opening, layout, closing }) => opening.width + layout.leadingGap + closing.width,
-    );
+    sumBy(frames, ({ opening, leadingGap, closing }) => opening.width + leadingGap + closing.width);
   const minWidth = fixedWidth + sumBy(frames, (frame) => sum(frame.minGaps));
   return { content, frames, courtesy, fixedWidth, minWidth };
 }

@@ -13,6 +13,8 @@ export interface MeasureFrame {
   readonly layout: MeasureLayout;
   readonly opening: StaffSymbol;
   readonly closing: StaffSymbol;
+  /** The layout's `leadingGap`, widened after a clef, time signature or measure number. */
+  readonly leadingGap: number;
   /** The layout's `minGaps`, widened for hairpins and cues. */
   minGaps: readonly number[];
 }

@@ -1,7 +1,7 @@
 import { range, sortBy } from 'es-toolkit';
 
 import { getItemBounds, type Bounds } from '../../bounds';
-import type { DisplayItem, Role } from '../../display-list';
+import { flattenItems, type DisplayItem, type Role } from '../../display-list';
 
 const TOLERANCE = 0.01;
 /** The boxes of parts on opposite sides of a stem overlap by its thickness. */
@@ -24,7 +24,7 @@ const JOINED_ROLES = new Set<`${Role} ${Role}`>([
 /** Returns the roles of each pair of items that overlap and should not. */
 export function findCollisions(items: readonly DisplayItem[]): string[] {
   const boxes = sortBy(
-    items
+    flattenItems(items)
       .filter((item) => item.role !== 'staffLine')
       .flatMap((item) => listBoxes(item).map((box) => ({ ...box, item }))),
     ['left'],

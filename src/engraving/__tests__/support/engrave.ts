@@ -1,9 +1,12 @@
+import { mapValues } from 'es-toolkit';
+
 import type { ChartContent } from '@/src/chart/model';
 import { buildChart, type MeasureSpec } from '@/test/chart-builders';
 
-import { getItemBounds, type Bounds } from '../../bounds';
-import type { DisplayItem, Role } from '../../display-list';
+import { getItemBounds, getUnionBounds, type Bounds } from '../../bounds';
+import { flattenItems, type DisplayItem, type Role } from '../../display-list';
 import { layoutPages, type PageOptions } from '../../pages/page-layout';
+import type { Layer } from '../../svg';
 
 interface ItemList {
   items: readonly DisplayItem[];
@@ -23,7 +26,7 @@ export function engraveMeasures(...specs: MeasureSpec[]) {
 }
 
 export function findItems({ items }: ItemList, role: Role) {
-  return items.filter((item) => item.role === role);
+  return flattenItems(items).filter((item) => item.role === role);
 }
 
 export function findBounds(list: ItemList, role: Role) {
@@ -44,4 +47,12 @@ export function findTexts(list: ItemList, role: Role) {
 
 export function getCenterX({ left, right }: Bounds) {
   return (left + right) / 2;
+}
+
+export function getLayerBounds({ items, x, y, staffSpace }: Layer) {
+  const { left, top, right, bottom } = mapValues(
+    getUnionBounds(items),
+    (value) => value * staffSpace,
+  );
+  return { left: x + left, top: y + top, right: x + right, bottom: y + bottom };
 }

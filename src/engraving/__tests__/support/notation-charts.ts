@@ -1,43 +1,19 @@
+/** Charts that each collect the difficult cases of one kind of notation. */
 import { range } from 'es-toolkit';
 
 import { buildChart, buildHairpin, type MeasureSpec } from '@/test/chart-builders';
 
-export const ROCK: MeasureSpec = {
-  subdivision: 8,
-  hhClosed: 'xxxxxxxx',
-  snare: '--x---x-',
-  kick: 'x---x---',
-};
-export const TOM_FILL: MeasureSpec = {
-  snare: 'axxx',
-  tom1: '---- xxxx',
-  tom2: '---- ---- xxxx',
-  tom3: '---- ---- ---- xxxx',
-};
-export const FUNK: MeasureSpec = {
-  hhClosed: 'x-x- x-x- x-x- x-x-',
-  snare: '---- a--g -g-- a---',
-  kick: 'x--- ---- --x- ----',
-};
-export const THIRTY_SECONDS: MeasureSpec = {
-  subdivision: 32,
-  snare: 'xxxxxxxx',
-  tom1: '-------- xxxxxxxx',
-  tom2: '-------- -------- xxxxxxxx',
-  tom3: '-------- -------- -------- xxxxxxxx',
-};
+import {
+  FUNK,
+  repeatSpec,
+  ROCK,
+  SEXTUPLETS,
+  THIRTY_SECONDS,
+  TOM_FILL,
+  TRIPLETS,
+} from './sample-measures';
+
 const SNARE_ROLL: MeasureSpec = { snare: 'xxxx xxxx xxxx xxxx' };
-
-export function repeatSpec(spec: MeasureSpec, count: number): MeasureSpec[] {
-  return range(count).map(() => spec);
-}
-
-export function buildTuplets(slotCount: 3 | 6, beatCount = 4) {
-  return range(beatCount).map((beatIndex) => ({ beatIndex, slotCount }));
-}
-
-const TRIPLETS = buildTuplets(3);
-const SEXTUPLETS = buildTuplets(6);
 
 export const CHORDS_CHART = buildChart(
   [
@@ -213,6 +189,7 @@ export const WORKSHEET_CHART = buildChart(
       ride: '------ ----b-',
       snare: '------ r',
       hhOpen: '--x',
+      hhClosed: '------ x',
     },
     {
       timeSig: '6/8',
@@ -224,111 +201,4 @@ export const WORKSHEET_CHART = buildChart(
     },
   ],
   { title: 'Week 3: <b>R&B</b> "rudiments"', bpm: 72, swing: { subdivision: 8, percent: 33 } },
-);
-
-const RIM_GROOVE: MeasureSpec = { ...ROCK, snare: '--r---r-', kick: 'x--xx---' };
-const RIDE_GROOVE: MeasureSpec = {
-  subdivision: 8,
-  ride: 'xxxxxxxx',
-  snare: '--a---a-',
-  kick: 'x---xx--',
-  hhPedal: '--x---x-',
-};
-const OPEN_GROOVE: MeasureSpec = {
-  ...FUNK,
-  hhClosed: 'x-x- x-x- x-x- x---',
-  hhOpen: '---- ---- ---- --x-',
-};
-const TOM_GROOVE: MeasureSpec = {
-  tom3: 'x-xx x-x- x-xx x-x-',
-  snare: '---- a--- ---- a---',
-  kick: 'x--- ---- x---',
-};
-const DISCO: MeasureSpec = {
-  subdivision: 8,
-  hhClosed: 'x-x-x-x-',
-  hhOpen: '-x-x-x-x',
-  snare: '--x---x-',
-  kick: 'x-x-x-x-',
-};
-const CRASH: MeasureSpec = { crash: 'a', kick: 'x' };
-
-function buildSection(
-  section: string,
-  groove: MeasureSpec,
-  length: number,
-  fill = TOM_FILL,
-): MeasureSpec[] {
-  return [{ ...groove, section }, ...repeatSpec(groove, length - 2), fill];
-}
-
-/** 120 measures in nine sections, each a run of one groove and a fill. */
-export const COVER_CHART = buildChart(
-  [
-    { section: 'Intro' },
-    ...repeatSpec({}, 3),
-    ...repeatSpec(RIM_GROOVE, 3),
-    TOM_FILL,
-    ...buildSection('Verse', FUNK, 16),
-    ...buildSection('Chorus', RIDE_GROOVE, 16),
-    ...buildSection('Verse', FUNK, 16),
-    ...buildSection('Chorus', RIDE_GROOVE, 16),
-    ...buildSection('Bridge', TOM_GROOVE, 8, { timeSig: '2/4', snare: 'f-xx xxxx' }),
-    ...buildSection('Solo', DISCO, 16),
-    ...buildSection('Chorus', RIDE_GROOVE, 16),
-    ...buildSection('Outro', OPEN_GROOVE, 8),
-  ],
-  { title: 'Friday Cover', bpm: 112 },
-);
-
-export const SONG_CHART = buildChart(
-  [
-    ...buildSection('Intro', RIM_GROOVE, 4, {
-      hhClosed: 'x-x- x-x-',
-      snare: '---- r--- f',
-      tom1: '---- ---- --xx',
-      tom2: '---- ---- ---- xx',
-      tom3: '---- ---- ---- --xx',
-      kick: 'x',
-    }),
-    { ...FUNK, section: 'Verse', repeatStart: true },
-    OPEN_GROOVE,
-    FUNK,
-    { ...OPEN_GROOVE, repeatEnd: true, repeatCount: 3 },
-    { section: 'Build', subdivision: 8, snare: 'xxxxxxxx', tom3: 'xxxxxxxx', kick: 'x-x-x-x-' },
-    { snare: 'x-xx x-xx x-xx x-xx', kick: 'x--- x--- x--- x---' },
-    { ...TOM_FILL, kick: 'x--- x--- x--- x---' },
-    { ...CRASH, kick: 'x--- ---- --x-', snare: '---- ---- ---- f' },
-    { ...RIDE_GROOVE, crash: 'a', ride: '--xxxxxx', section: 'Chorus', repeatStart: true },
-    ...repeatSpec(RIDE_GROOVE, 2),
-    {
-      subdivision: 32,
-      ride: 'x---x--- x---x---',
-      snare: '-------- x------- xxxx',
-      tom1: '-------- -------- ----x-x-',
-      tom3: '-------- -------- -------- x-x-x-x-',
-      kick: 'x',
-      repeatEnd: true,
-    },
-    { ...CRASH, section: 'Bridge' },
-    {},
-    TOM_GROOVE,
-    {
-      tom1: '---x',
-      tom2: '---- --x-',
-      tom3: 'x--- ---- -x--',
-      snare: '---- ---- ---- xx-x',
-      kick: 'x--- ---- ---x',
-    },
-    ...buildSection('Solo', RIDE_GROOVE, 4, ROCK),
-    ...buildSection('Outro', RIM_GROOVE, 4, CRASH),
-  ],
-  {
-    title: 'Last Train',
-    bpm: 96,
-    hairpins: [
-      buildHairpin('cresc', ['m9', 0], ['m11', 15]),
-      buildHairpin('dim', ['m24', 0], ['m26', 7]),
-    ],
-  },
 );

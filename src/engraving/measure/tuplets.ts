@@ -1,41 +1,16 @@
-/** Draws what stands above the stems: open circles, accents and tuplet numbers. */
+import { NEXT_MARK_GAP } from '../chord/event-drawing';
 import { HEAD_CENTER_X, HEAD_WIDTH } from '../chord/noteheads';
 import { STEM_LEFT_X } from '../chord/stems';
-import {
-  createGlyph,
-  createLine,
-  translateItem,
-  type DisplayItem,
-  type GlyphItem,
-} from '../display-list';
+import { createGlyph, createGroup, createLine, type DisplayItem } from '../display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS } from '../generated/glyphs';
 import type { TupletMembership } from '../rhythm';
 
-const FIRST_MARK_GAP = 0.5;
-const NEXT_MARK_GAP = 0.3;
-const TUPLET_GLYPHS = { 3: 'tuplet3', 6: 'tuplet6' } as const;
 const TUPLET_SCALE = 0.85;
+const NUMBER_ITEMS = {
+  3: [createGlyph('tuplet', 'tuplet3', 0, 0, TUPLET_SCALE)],
+  6: [createGlyph('tuplet', 'tuplet6', 0, 0, TUPLET_SCALE)],
+};
 const BRACKET_NUMBER_GAP = 0.35;
-
-/** Returns the bottom of the first mark above a stem. Marks never lie inside the staff. */
-export function getFirstMarkY(stemTop: number): number {
-  return Math.min(stemTop, 0) - FIRST_MARK_GAP;
-}
-
-/** Stacks `marks` upward from `bottom`, and returns the bottom of the next mark. */
-export function drawMarks(
-  items: DisplayItem[],
-  marks: readonly GlyphItem[],
-  columnX: number,
-  bottom: number,
-): number {
-  let y = bottom;
-  for (const mark of marks) {
-    items.push(translateItem(mark, columnX, y));
-    y += GLYPHS[mark.glyph].top * mark.scale - NEXT_MARK_GAP;
-  }
-  return y;
-}
 
 /** Draws the number and any bracket above `bottom`, and returns the bottom of the next mark. */
 export function drawTuplet(
@@ -45,11 +20,12 @@ export function drawTuplet(
   lastColumnX: number,
   bottom: number,
 ): number {
-  const glyph = TUPLET_GLYPHS[noteCount];
+  const numberItems = NUMBER_ITEMS[noteCount];
+  const { glyph } = numberItems[0];
   const halfWidth = ((GLYPHS[glyph].left + GLYPHS[glyph].right) * TUPLET_SCALE) / 2;
   const height = -GLYPHS[glyph].top * TUPLET_SCALE;
   const centerX = (firstColumnX + lastColumnX) / 2 + (hasBracket ? HEAD_CENTER_X : STEM_LEFT_X);
-  items.push(createGlyph('tuplet', glyph, centerX - halfWidth, bottom, TUPLET_SCALE));
+  items.push(createGroup('tuplet', numberItems, centerX - halfWidth, bottom));
   if (hasBracket) {
     const y = bottom - height / 2;
     items.push(
