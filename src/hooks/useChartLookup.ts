@@ -10,10 +10,12 @@ import type { ChartLookup } from '@/src/storage/chart-repository';
 export function useChartLookup(chartId: string): ChartLookup {
   const repository = useRepository();
   const [lookup, setLookup] = useState(() => repository.loadChart(chartId));
+  const content = lookup.status === 'loaded' ? lookup.content : undefined;
 
   useEffect(
-    () => repository.subscribeToChart(chartId, () => setLookup(repository.loadChart(chartId))),
-    [chartId, repository],
+    () =>
+      repository.subscribeToChart(chartId, () => setLookup(repository.loadChart(chartId)), content),
+    [chartId, repository, content],
   );
 
   return lookup;

@@ -13,18 +13,19 @@ export function isDiskFull(): boolean {
 }
 
 export function createFileStore(): FileStore {
-  const rootDirectory = Paths.document;
+  const rootUri = Paths.document.uri;
   // A move changes the `uri` of its File object, so none is reused.
-  const openFile = (path: string): File => new File(rootDirectory, path);
+  const openFile = (path: string): File => new File(rootUri, path);
 
   return {
     listFileNames(path) {
-      const directory = new Directory(rootDirectory, path);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+      const directory = new Directory(rootUri, path);
+      // `list` would construct a native object for each file.
+      return (directory.exists && directory.info().files) || [];
     },
     readFile(path) {
       const file = openFile(path);
-      return file.exists ? file.textSync() : undefined;
+      return file.exists ? readText(file) : undefined;
     },
     writeFile(path, text) {
       const file = openFile(path);
@@ -39,9 +40,18 @@ export function createFileStore(): FileStore {
       if (file.exists) file.delete();
     },
     getFingerprint(path) {
-      const file = openFile(path);
-      return file.exists ? `${file.size}:${file.lastModified}` : undefined;
+      const { exists, size, modificationTime } = openFile(path).info();
+      return exists ? `${size}:${modificationTime}` : undefined;
     },
     isDiskFull,
   };
+}
+
+/** On iOS `textSync` throws on invalid UTF-8, as in a file that was truncated inside a character. */
+function readText(file: File): string {
+  try {
+    return file.textSync();
+  } catch {
+    return new TextDecoder().decode(file.bytesSync());
+  }
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { attempt, union } from 'es-toolkit';
 
 import { openAtomicFile, TEMPORARY_SUFFIX, type AtomicFile } from './atomic-file';
 import { parseChartRecord, type ChartRecord, type ParsedRecord } from './chart-record';
@@ -14,14 +14,18 @@ export function getChartPath(id: string): string {
   return `${CHART_DIRECTORY}/${id}${CHART_EXTENSION}`;
 }
 
-/** Includes charts that exist only as the temporary file of an interrupted save. */
-export function listChartFileIds(fileStore: FileStore): string[] {
-  const ids = fileStore
-    .listFileNames(CHART_DIRECTORY)
-    .map((name) => name.replace(TEMPORARY_SUFFIX, ''))
-    .filter((name) => name.endsWith(CHART_EXTENSION))
-    .map((name) => name.slice(0, -CHART_EXTENSION.length));
-  return uniq(ids);
+interface ChartFileListing {
+  /** Includes charts that exist only as the temporary file of an interrupted save. */
+  ids: string[];
+  interruptedIds: string[];
+}
+
+export function listChartFiles(fileStore: FileStore): ChartFileListing {
+  const fileNames = fileStore.listFileNames(CHART_DIRECTORY);
+  const listIds = (suffix: string): string[] =>
+    fileNames.filter((name) => name.endsWith(suffix)).map((name) => name.slice(0, -suffix.length));
+  const interruptedIds = listIds(CHART_EXTENSION + TEMPORARY_SUFFIX);
+  return { ids: union(listIds(CHART_EXTENSION), interruptedIds), interruptedIds };
 }
 
 /**
@@ -39,9 +43,12 @@ export function readChartFile(
     openChartFile(fileStore, id).recover();
     const text = fileStore.readFile(getChartPath(id));
     if (text === undefined) return { status: 'notFound' };
-    return isChartFileUnchanged(fileStore, id, validatedFingerprint)
-      ? { status: 'loaded', record: JSON.parse(text) as ChartRecord }
-      : parseChartRecord(id, text);
+    if (validatedFingerprint && validatedFingerprint === getChartFingerprint(fileStore, id)) {
+      // A power loss can zero the data of a file and leave its size and modification time.
+      const [, record] = attempt(() => JSON.parse(text) as ChartRecord);
+      if (record) return { status: 'loaded', record };
+    }
+    return parseChartRecord(id, text);
   } catch {
     return { status: 'unreadable', id, cause: 'readFailed' };
   }
@@ -49,19 +56,6 @@ export function readChartFile(
 
 export function getChartFingerprint(fileStore: FileStore, id: string): string | undefined {
   return fileStore.getFingerprint(getChartPath(id));
-}
-
-/** False when the file was written since `fingerprint` was taken, or its last save is incomplete. */
-export function isChartFileUnchanged(
-  fileStore: FileStore,
-  id: string,
-  fingerprint: string | undefined,
-): boolean {
-  return (
-    fingerprint !== undefined &&
-    getChartFingerprint(fileStore, id) === fingerprint &&
-    fileStore.getFingerprint(getChartPath(id) + TEMPORARY_SUFFIX) === undefined
-  );
 }
 
 export function openChartFile(fileStore: FileStore, id: string): AtomicFile {

@@ -1,4 +1,4 @@
-import { deburr, pick } from 'es-toolkit';
+import { deburr, isSubset, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { ChartContent } from '@/src/chart/model';
@@ -20,7 +20,7 @@ export const storedSummarySchema = chartRecordSchema
   })
   .extend({
     measureCount: z.int().min(1),
-    /** The chart cut to its first measures, for the thumbnail. */
+    /** The chart cut to two measures from its first note on, for the thumbnail. */
     preview: contentSchema,
   });
 
@@ -73,11 +73,17 @@ function getSearchKey(text: string): string {
 }
 
 function createPreview(content: ChartContent): ChartContent {
-  const measureOrder = content.measureOrder.slice(0, PREVIEW_MEASURE_COUNT);
+  const firstNotesIndex = content.measureOrder.findIndex(
+    (id) => content.measures[id].notes.length > 0,
+  );
+  const endIndex = Math.max(firstNotesIndex, 0) + PREVIEW_MEASURE_COUNT;
+  const measureOrder = content.measureOrder.slice(0, endIndex).slice(-PREVIEW_MEASURE_COUNT);
   return {
     ...content,
     measureOrder,
     measures: pick(content.measures, measureOrder),
-    hairpins: content.hairpins.filter((hairpin) => measureOrder.includes(hairpin.endMeasureId)),
+    hairpins: content.hairpins.filter(({ startMeasureId, endMeasureId }) =>
+      isSubset(measureOrder, [startMeasureId, endMeasureId]),
+    ),
   };
 }

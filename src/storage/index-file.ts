@@ -6,8 +6,14 @@ import { FORMAT_VERSION } from '@/src/chart/model';
 import { completeSummary, storedSummarySchema, type ChartSummary } from './chart-summary';
 import type { FileStore } from './file-store';
 
-/** One entry per line, newest edit first, so the first rows are parsed without the others. */
-export const INDEX_PATH = 'library-index.jsonl';
+/** One entry per line, newest edit first. The first render reads `firstRows` only. */
+export const INDEX_PATHS = {
+  firstRows: 'index/first-rows.jsonl',
+  remainingRows: 'index/remaining-rows.jsonl',
+};
+
+/** Enough rows to fill a tablet's screen. */
+const FIRST_ROW_COUNT = 12;
 
 export interface IndexEntry {
   summary: ChartSummary;
@@ -23,9 +29,9 @@ const lineSchema = z.object({
 
 // The index is only a cache, so each function treats a failure as a cache miss.
 
-export function readIndexText(fileStore: FileStore): string {
-  const [, text] = attempt(() => fileStore.readFile(INDEX_PATH));
-  return text ?? '';
+export function readIndexLines(fileStore: FileStore, path: string): string[] {
+  const [, text] = attempt(() => fileStore.readFile(path));
+  return text ? text.split('\n') : [];
 }
 
 export function parseIndexLine(line: string): IndexEntry | null {
@@ -33,7 +39,10 @@ export function parseIndexLine(line: string): IndexEntry | null {
   return entry;
 }
 
-export function writeIndexFile(fileStore: FileStore, entries: readonly IndexEntry[]): void {
+export function writeIndexFiles(fileStore: FileStore, entries: readonly IndexEntry[]): void {
   const lines = entries.map((entry) => JSON.stringify({ formatVersion: FORMAT_VERSION, ...entry }));
-  attempt(() => fileStore.writeFile(INDEX_PATH, lines.join('\n')));
+  attempt(() => {
+    fileStore.writeFile(INDEX_PATHS.firstRows, lines.slice(0, FIRST_ROW_COUNT).join('\n'));
+    fileStore.writeFile(INDEX_PATHS.remainingRows, lines.slice(FIRST_ROW_COUNT).join('\n'));
+  });
 }

@@ -1,21 +1,18 @@
 import { attempt, sortBy, union } from 'es-toolkit';
 
-import {
-  CHART_DIRECTORY,
-  getChartFingerprint,
-  isChartFileUnchanged,
-  listChartFileIds,
-  readChartFile,
-} from './chart-files';
+import { CHART_DIRECTORY, getChartFingerprint, listChartFiles, readChartFile } from './chart-files';
 import type { UnreadableChart } from './chart-record';
 import { summarizeRecord, type ChartSummary } from './chart-summary';
 import { forEachInTimeSlices, type Clock } from './clock';
 import type { FileStore } from './file-store';
-import { parseIndexLine, readIndexText, writeIndexFile, type IndexEntry } from './index-file';
+import {
+  INDEX_PATHS,
+  parseIndexLine,
+  readIndexLines,
+  writeIndexFiles,
+  type IndexEntry,
+} from './index-file';
 import { getSortKey, replaceSummary, type LibraryStore } from './library-state';
-
-/** Enough rows to fill a tablet's screen. */
-const FIRST_ROW_COUNT = 12;
 
 export interface LibraryIndex {
   getEntry(id: string): IndexEntry | undefined;
@@ -25,9 +22,9 @@ export interface LibraryIndex {
   listSummaries(): ChartSummary[];
   /** Includes tombstones. The cost does not depend on the number of charts in other states. */
   listPendingSummaries(): ChartSummary[];
-  /** Loads the rest of the index file and corrects it from the chart files. */
+  /** Loads the remaining rows of the index and corrects it from the chart files. */
   reconcile(): Promise<void>;
-  /** Writes the index file if an entry has changed. */
+  /** Writes the index if an entry has changed. */
   save(): void;
 }
 
@@ -65,23 +62,24 @@ export function createLibraryIndex(
     return listSummaries().filter((summary) => !summary.deletedAt);
   }
 
-  function isEntryCurrent(id: string): boolean {
+  function isEntryCurrent(id: string, interruptedIds: string[] = []): boolean {
     const entry = entries.get(id);
     if (!entry) return false;
     const isUnsaved = entry.fingerprint === undefined;
-    return isUnsaved || isChartFileUnchanged(fileStore, id, entry.fingerprint);
+    if (isUnsaved) return true;
+    return !interruptedIds.includes(id) && entry.fingerprint === getChartFingerprint(fileStore, id);
   }
 
   async function reconcile(): Promise<void> {
-    const remainingLines = readIndexText(fileStore).split('\n').slice(FIRST_ROW_COUNT);
+    const remainingLines = readIndexLines(fileStore, INDEX_PATHS.remainingRows);
     await forEachInTimeSlices(clock, remainingLines, loadLine);
 
     const unreadableCharts: UnreadableChart[] = [];
-    const [, fileIds] = attempt(() => listChartFileIds(fileStore));
-    if (!fileIds) unreadableCharts.push({ id: CHART_DIRECTORY, cause: 'readFailed' });
+    const [, files] = attempt(() => listChartFiles(fileStore));
+    if (!files) unreadableCharts.push({ id: CHART_DIRECTORY, cause: 'readFailed' });
 
-    await forEachInTimeSlices(clock, union([...entries.keys()], fileIds ?? []), (id) => {
-      if (isEntryCurrent(id)) return;
+    await forEachInTimeSlices(clock, union([...entries.keys()], files?.ids ?? []), (id) => {
+      if (isEntryCurrent(id, files?.interruptedIds)) return;
       const lookup = readChartFile(fileStore, id);
       if (lookup.status === 'loaded') {
         const fingerprint = getChartFingerprint(fileStore, id);
@@ -114,13 +112,13 @@ export function createLibraryIndex(
   }
 
   function save(): void {
-    // Before reconciliation ends, the file has entries that are not in memory yet.
+    // Before reconciliation ends, the index files have entries that are not in memory yet.
     if (!hasUnsavedChanges || store.getState().isLoading) return;
-    writeIndexFile(fileStore, listSortedEntries());
+    writeIndexFiles(fileStore, listSortedEntries());
     hasUnsavedChanges = false;
   }
 
-  readIndexText(fileStore).split('\n', FIRST_ROW_COUNT).forEach(loadLine);
+  readIndexLines(fileStore, INDEX_PATHS.firstRows).forEach(loadLine);
   store.setState({ summaries: listVisibleSummaries() });
 
   return {

@@ -10,7 +10,7 @@ import {
   type RecordLookup,
 } from './chart-files';
 import type { ChartRecord } from './chart-record';
-import { summarizeRecord } from './chart-summary';
+import { summarizeRecord, type ChartSummary } from './chart-summary';
 import type { Clock } from './clock';
 import type { FileStore } from './file-store';
 import { createLibraryIndex, type LibraryIndex } from './library-index';
@@ -28,6 +28,8 @@ export interface RecordStore extends Pick<LibraryIndex, 'listSummaries' | 'listP
   /** Reconciles the index with the files, once. The summary lists are incomplete until then. */
   loadIndex(): Promise<void>;
   saveIndex(): void;
+  /** Reads no file. Includes tombstones. */
+  getSummary(id: string): ChartSummary | undefined;
   findRecord(id: string): RecordLookup;
   /** Returns undefined for a missing or unreadable chart. */
   getRecord(id: string): ChartRecord | undefined;
@@ -146,6 +148,7 @@ export function createRecordStore(fileStore: FileStore, clock: Clock): RecordSto
     listPendingSummaries: index.listPendingSummaries,
     loadIndex: once(index.reconcile),
     saveIndex: index.save,
+    getSummary: (id) => index.getEntry(id)?.summary,
     findRecord,
     getRecord,
     openRecord,

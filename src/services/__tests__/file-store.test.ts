@@ -14,6 +14,15 @@ test('a write creates the file and its directory under the document directory', 
   expect(fileStore.readFile('charts/a.json')).toBe('Baião 🥁');
 });
 
+test('a file that was truncated inside a character is readable', () => {
+  const truncatedBytes = new TextEncoder().encode('Baiã').slice(0, -1);
+  new File(Paths.document, 'a.json.tmp').write(truncatedBytes);
+  jest.spyOn(File.prototype, 'textSync').mockImplementationOnce(() => {
+    throw new Error('Unknown text encoding');
+  });
+  expect(fileStore.readFile('a.json.tmp')).toBe('Bai\uFFFD');
+});
+
 test('a missing path is not an error', () => {
   fileStore.deleteFile('charts/a.json');
   expect(fileStore.readFile('charts/a.json')).toBeUndefined();

@@ -26,6 +26,21 @@ test('the preview is a valid chart of the first two measures', () => {
   );
 });
 
+test.each([
+  ['a silent intro', [{}, {}, { kick: 'x' }, {}, {}], ['m3', 'm4']],
+  ['notes in its last measure only', [{}, {}, { kick: 'x' }], ['m2', 'm3']],
+  ['no notes', [{}, {}, {}], ['m1', 'm2']],
+])('the preview has two measures of a chart with %s', (_, specs, expectedIds) => {
+  const { preview } = summarizeRecord(buildRecord(buildChart(specs)));
+  expect(preview.measureOrder).toEqual(expectedIds);
+});
+
+test('the preview omits a hairpin that starts before it', () => {
+  const hairpins = [buildHairpin('cresc', ['m1', 0], ['m2', 0])];
+  const content = buildChart([{}, { kick: 'x' }, {}], { hairpins });
+  expect(summarizeRecord(buildRecord(content)).preview.hairpins).toEqual([]);
+});
+
 describe('search', () => {
   const TITLES = ['Baião rápido', 'Søndag', 'R&B (live)', 'Χασάπικο', '太鼓 🥁'];
   const summaries = TITLES.map((title) =>

@@ -5,8 +5,9 @@ import { seedChart } from '@/test/chart-records';
 import { createMemoryFileStore } from '@/test/memory-file-store';
 import { launchLibrary, loadLibrary } from '@/test/test-library';
 
+import { CHART_DIRECTORY, getChartPath } from '../chart-files';
 import { chartRecordSchema } from '../chart-record';
-import { INDEX_PATH } from '../index-file';
+import { INDEX_PATHS } from '../index-file';
 
 const CHART_COUNT = 40;
 const TITLES = range(CHART_COUNT).map((index) => `Chart ${index}`);
@@ -29,9 +30,24 @@ test('the first rows are available before the rest of the index is parsed', asyn
   expect(listTitles()).toEqual(TITLES.slice(0, 12));
 });
 
+test('the first render reads the first rows and no other file', async () => {
+  const { fileStore } = await createIndexedFiles();
+  const observeOperation = jest.fn(() => false);
+  fileStore.setFault(observeOperation);
+  launchLibrary(fileStore);
+  expect(observeOperation.mock.calls).toEqual([['read', INDEX_PATHS.firstRows]]);
+});
+
+test('a current index is reconciled with one fingerprint per chart', async () => {
+  const { fileStore } = await createIndexedFiles();
+  const getFingerprint = jest.spyOn(fileStore, 'getFingerprint');
+  await loadLibrary(fileStore);
+  expect(getFingerprint).toHaveBeenCalledTimes(CHART_COUNT);
+});
+
 test('a current index lists every chart without reading a chart file', async () => {
   const { fileStore } = await createIndexedFiles();
-  fileStore.setFault((operation, path) => operation === 'read' && path !== INDEX_PATH);
+  fileStore.setFault((operation, path) => operation === 'read' && path.startsWith(CHART_DIRECTORY));
   expect((await loadLibrary(fileStore)).listTitles()).toEqual(TITLES);
 });
 
@@ -41,7 +57,9 @@ test.each([
   ['invalid', (text: string) => text.replaceAll('"4/4"', '"4/5"')],
 ])('an index that is %s is rebuilt', async (_, damageText) => {
   const { fileStore } = await createIndexedFiles();
-  fileStore.writeFile(INDEX_PATH, damageText(fileStore.readFile(INDEX_PATH)!));
+  for (const path of Object.values(INDEX_PATHS)) {
+    fileStore.writeFile(path, damageText(fileStore.readFile(path)!));
+  }
   expect((await loadLibrary(fileStore)).listTitles()).toEqual(TITLES);
   expect(launchLibrary(fileStore).listTitles()).toHaveLength(12);
 });
@@ -101,4 +119,14 @@ test('a file that changed after its validation is validated again', async () => 
   const { repository } = await loadLibrary(fileStore);
   seedChart(fileStore, buildChart([{}], { bpm: 0 }), { id: ids[0] });
   expect(repository.loadChart(ids[0]).status).toBe('unreadable');
+});
+
+test('a zeroed file with an unchanged fingerprint is reported as invalid', async () => {
+  const { fileStore, ids } = await createIndexedFiles();
+  const { repository } = await loadLibrary(fileStore);
+  const path = getChartPath(ids[0]);
+  const fingerprint = fileStore.getFingerprint(path);
+  fileStore.writeFile(path, '\0\0\0');
+  jest.spyOn(fileStore, 'getFingerprint').mockReturnValue(fingerprint);
+  expect(repository.loadChart(ids[0])).toMatchObject({ status: 'unreadable', cause: 'invalid' });
 });
