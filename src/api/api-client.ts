@@ -16,9 +16,15 @@ import {
   type HttpRequest,
   type SendRequest,
 } from './http-client';
-import { chartEnvelopeSchema, parseRemoteChart, type RemoteChart } from './remote-chart';
+import {
+  chartEnvelopeSchema,
+  parseRemoteChart,
+  type ChartEnvelope,
+  type RemoteChart,
+} from './remote-chart';
 
-export type RemoteChartPage = Omit<ChartPage, 'charts'> & { charts: RemoteChart[] };
+/** Content validation is expensive, so the caller passes the charts it needs to `parseRemoteChart`. */
+type EnvelopePage = Omit<ChartPage, 'charts'> & { charts: ChartEnvelope[] };
 
 export type WriteResult =
   { status: 'stored'; version: number } | { status: 'conflict'; chart: RemoteChart };
@@ -28,7 +34,7 @@ export interface ApiClient {
   signIn(googleIdToken: string, signal?: AbortSignal): Promise<Session>;
   refreshSession(token: string, signal?: AbortSignal): Promise<Session>;
   signOut(token: string, signal?: AbortSignal): Promise<void>;
-  listCharts(since: number | undefined, signal?: AbortSignal): Promise<RemoteChartPage>;
+  listCharts(since: number | undefined, signal?: AbortSignal): Promise<EnvelopePage>;
   putChart(id: string, upload: ChartUpload, signal?: AbortSignal): Promise<WriteResult>;
   deleteChart(
     id: string,
@@ -63,8 +69,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
 
     async listCharts(since, signal) {
       const response = await send({ method: 'GET', url: '/charts', params: { since }, signal });
-      const page = parseBody(pageEnvelopeSchema, response.data);
-      return { ...page, charts: page.charts.map(parseRemoteChart) };
+      return parseBody(pageEnvelopeSchema, response.data);
     },
 
     putChart(id, upload, signal) {

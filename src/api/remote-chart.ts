@@ -19,10 +19,12 @@ export const chartEnvelopeSchema = zStoredChart
   .pick({ id: true, version: true, writeId: true })
   .loose();
 
+export type ChartEnvelope = z.infer<typeof chartEnvelopeSchema>;
+
 const chartMetadataSchema = zStoredChart.omit({ content: true, formatVersion: true });
 
 /** Never throws, so that one unreadable chart does not fail the page that contains it. */
-export function parseRemoteChart(envelope: z.infer<typeof chartEnvelopeSchema>): RemoteChart {
+export function parseRemoteChart(envelope: ChartEnvelope): RemoteChart {
   const { id, version, writeId, formatVersion } = envelope;
   if (typeof formatVersion === 'number' && formatVersion > FORMAT_VERSION) {
     return { kind: 'unreadable', reason: 'newerFormat', id, version, writeId };

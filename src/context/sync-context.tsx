@@ -31,6 +31,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactElement {
     const unsubscribeFromNetwork = network.subscribeToReconnection(service.notifyReconnection);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void service.requestSync();
+      if (appState === 'background') service.flushScheduledSync();
     });
     return () => {
       appStateSubscription.remove();

@@ -31,8 +31,6 @@ type SavedState = z.infer<typeof savedStateSchema>;
 export type SyncFailure = 'offline' | 'server' | 'storage';
 
 export interface AccountState extends SavedState {
-  /** False in a build without a server address or a Google client ID. */
-  isAvailable: boolean;
   /** The user must sign in again; charts stay pending until then. */
   isSessionExpired: boolean;
   isSyncing: boolean;
@@ -63,7 +61,8 @@ export const SIGNED_OUT_STATE = {
   deletedUserId: null,
 } satisfies Partial<AccountState>;
 
-export function createAccountStore(fileStore: FileStore, isAvailable: boolean): AccountStore {
+/** Nobody is signed in unless `isBackupAvailable`, even when another build saved an account. */
+export function createAccountStore(fileStore: FileStore, isBackupAvailable: boolean): AccountStore {
   const file = openAtomicFile(fileStore, ACCOUNT_PATH);
 
   /** A missing or invalid file means that nobody is signed in. */
@@ -81,9 +80,8 @@ export function createAccountStore(fileStore: FileStore, isAvailable: boolean): 
     ...SIGNED_OUT_STATE,
     formatVersion: FORMAT_VERSION,
     epochByUserId: {},
-    isAvailable,
     restoredCharts: [],
-    ...(isAvailable ? readSavedState() : null),
+    ...(isBackupAvailable ? readSavedState() : null),
   }));
 
   function writeState(changes: Partial<AccountState>): void {

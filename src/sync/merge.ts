@@ -36,7 +36,10 @@ export function mergeStoredWrite(
 
 /** False when the user edited or deleted the chart while `sent` was in flight. */
 export function isSameChange(current: ChartRecord, sent: ChartRecord): boolean {
-  return current.deletedAt === sent.deletedAt && isEqual(current.content, sent.content);
+  if (current.deletedAt !== sent.deletedAt) return false;
+  if (current.content === sent.content) return true;
+  // An unchanged record keeps its key order, and without a JIT this is far faster than isEqual.
+  return JSON.stringify(current.content) === JSON.stringify(sent.content);
 }
 
 /** Makes the local content a pending change on top of the server's `version`. */

@@ -1,5 +1,6 @@
-import type { RemoteChart } from '@/src/api/remote-chart';
+import { parseRemoteChart, type ChartEnvelope, type RemoteChart } from '@/src/api/remote-chart';
 import type { ChartRecord } from '@/src/storage/chart-record';
+import { forEachInTimeSlices } from '@/src/storage/clock';
 
 import type { AccountStore } from './account-store';
 import { mergeRemoteChart } from './merge';
@@ -9,24 +10,42 @@ import type { SyncRun } from './sync-run';
 /** Applies every page of changes after the cursor. Rejects with an ApiError or a StorageError. */
 export async function pullCharts(run: SyncRun): Promise<void> {
   const { client, records, store } = run;
+  let since = store.getState().cursor ?? undefined;
+  // A read failure can be transient, so the saved cursor stays before the chart that it affects.
+  let hasReadFailure = false;
   for (let hasMore = true; hasMore;) {
-    const since = store.getState().cursor ?? undefined;
     const page = await client.send((api, signal) => api.listCharts(since, signal));
+    const remoteCharts = await parseNewerCharts(run, page.charts);
     if (client.isClosed()) return;
 
-    for (const remote of page.charts) receivePulledChart(run, remote);
+    for (const remote of remoteCharts) {
+      const lookup = records.findRecord(remote.id);
+      if (lookup.status === 'notFound') applyRemoteChart(run, undefined, remote);
+      else if (lookup.status === 'loaded') updateLocalChart(run, lookup.record, remote);
+      else hasReadFailure ||= lookup.cause === 'readFailed';
+    }
     records.commit();
-    if (page.cursor !== since) store.commitState({ cursor: page.cursor });
+    if (page.cursor !== since && !hasReadFailure) store.commitState({ cursor: page.cursor });
+    since = page.cursor;
     hasMore = page.hasMore;
   }
 }
 
-function receivePulledChart(run: SyncRun, remote: RemoteChart): void {
-  const lookup = run.records.findRecord(remote.id);
-  if (lookup.status === 'unreadable') return;
-  if (lookup.status === 'notFound') return applyRemoteChart(run, undefined, remote);
+/** Skips the versions that the device holds, which include each of its own uploads. */
+async function parseNewerCharts(
+  { client, records, clock }: SyncRun,
+  envelopes: ChartEnvelope[],
+): Promise<RemoteChart[]> {
+  const remoteCharts: RemoteChart[] = [];
+  await forEachInTimeSlices(clock, envelopes, (envelope) => {
+    const summary = records.getSummary(envelope.id);
+    const isNewer = summary?.ownerId !== client.userId || envelope.version > summary.version;
+    if (isNewer) remoteCharts.push(parseRemoteChart(envelope));
+  });
+  return remoteCharts;
+}
 
-  const local = lookup.record;
+function updateLocalChart(run: SyncRun, local: ChartRecord, remote: RemoteChart): void {
   if (local.ownerId !== run.client.userId) {
     releaseChartId(run, local, remote);
     applyRemoteChart(run, undefined, remote);

@@ -1,4 +1,5 @@
 import type { CreateId } from '@/src/chart/model';
+import type { Clock } from '@/src/storage/clock';
 import type { RecordStore } from '@/src/storage/record-store';
 
 import type { AccountStore } from './account-store';
@@ -9,5 +10,6 @@ export interface SyncRun {
   client: SessionClient;
   records: RecordStore;
   store: AccountStore;
+  clock: Clock;
   createId: CreateId;
 }

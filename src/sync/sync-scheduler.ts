@@ -8,6 +8,8 @@ export interface SyncScheduler {
   runNow(): Promise<void>;
   /** Debounced: replaces the scheduled run. */
   runAfter(delayMs: number): void;
+  /** Starts the scheduled run, if there is one, without its remaining delay. */
+  flushScheduledRun(): void;
   cancelScheduledRun(): void;
 }
 
@@ -61,6 +63,9 @@ export function createSyncScheduler(
     runAfter(delayMs) {
       retryCount = 0;
       scheduleRun(delayMs);
+    },
+    flushScheduledRun() {
+      if (cancelTimer) void requestRun();
     },
     cancelScheduledRun,
   };

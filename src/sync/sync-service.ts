@@ -30,6 +30,8 @@ export interface SyncService extends Pick<SessionManager, 'signIn' | 'signOut' |
   requestSync(): Promise<void>;
   /** Like `requestSync`, and also retries the charts that the server refused. */
   syncNow(): Promise<void>;
+  /** Call it before the app is suspended, which stops the timer of a debounced sync. */
+  flushScheduledSync(): void;
   notifyReconnection(): void;
   /** Rejects with a StorageError, and keeps the offer open, when a copy cannot be saved. */
   answerUploadOffer(isAccepted: boolean): Promise<void>;
@@ -76,7 +78,7 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
   async function runSync(): Promise<'finished' | 'failed'> {
     const [client] = await Promise.all([getClient(), records.loadIndex()]);
     if (!isStarted || !client || client.isClosed()) return 'finished';
-    const run = { client, records, store, createId };
+    const run = { client, records, store, clock, createId };
     store.setState({ isSyncing: true });
     try {
       await pullCharts(run);
@@ -97,6 +99,7 @@ export function createSyncService(options: SyncServiceOptions): SyncService {
     ...sessionActions,
     store,
     requestSync: scheduler.runNow,
+    flushScheduledSync: scheduler.flushScheduledRun,
     notifyReconnection: () => scheduler.runAfter(RECONNECTION_DEBOUNCE_MS),
 
     start() {

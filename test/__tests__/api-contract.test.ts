@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { omit } from 'es-toolkit';
 
 import { createApiClient } from '@/src/api/api-client';
+import { parseRemoteChart } from '@/src/api/remote-chart';
 
 import { buildUpload } from '../chart-uploads';
 import { buildChart } from '../chart-builders';
@@ -83,7 +84,7 @@ describe.each([
     const upload = buildUpload({ version: 5, content: buildChart([{ snare: '--a-', cue: '🥁' }]) });
 
     expect(await client.putChart(id, upload)).toEqual({ status: 'stored', version: 5 });
-    expect((await client.listCharts(undefined)).charts).toEqual([toRemoteChart(upload)]);
+    expect((await client.listCharts(undefined)).charts).toEqual([{ id, ...upload }]);
   });
 
   it.each([1, 2, 4])('answers version %i with stored version 2', async (version) => {
@@ -122,7 +123,9 @@ describe.each([
 
     await client.deleteChart(id, { version: 2, writeId: randomUUID() });
 
-    expect((await client.listCharts(cursor)).charts).toMatchObject([{ kind: 'tombstone', id }]);
+    expect((await client.listCharts(cursor)).charts).toMatchObject([
+      { id, deletedAt: expect.any(String) },
+    ]);
   });
 
   it('pages by 100 charts in the order of their changes', async () => {
@@ -144,7 +147,7 @@ describe.each([
     await owner.putChart(id, upload);
 
     expect(await otherUser.putChart(id, buildUpload())).toMatchObject({ status: 'stored' });
-    expect((await owner.listCharts(undefined)).charts).toEqual([toRemoteChart(upload)]);
+    expect((await owner.listCharts(undefined)).charts).toEqual([{ id, ...upload }]);
   });
 
   it.each([
@@ -181,5 +184,5 @@ it('seeds the development account with twelve charts that the app can read', asy
 
   const { charts } = await client.listCharts(undefined);
 
-  expect(charts.map((chart) => chart.kind)).toEqual(Array(12).fill('chart'));
+  expect(charts.map((chart) => parseRemoteChart(chart).kind)).toEqual(Array(12).fill('chart'));
 });

@@ -3,6 +3,7 @@ import { buildUpload } from '@/test/chart-uploads';
 import { createFakeConnection, createFakeServer } from '@/test/fake-server';
 
 import { createApiClient } from '../api-client';
+import { parseRemoteChart } from '../remote-chart';
 
 const EMAIL = 'ana@example.com';
 const createId = createIdSequence();
@@ -132,7 +133,7 @@ describe('response validation', () => {
     const { charts } = await api.listCharts(undefined);
 
     const { id, version, writeId } = unreadableChart;
-    expect(charts).toEqual([
+    expect(charts.map(parseRemoteChart)).toEqual([
       { kind: 'unreadable', reason, id, version, writeId },
       expect.objectContaining({ kind: 'chart', content: buildChart() }),
     ]);

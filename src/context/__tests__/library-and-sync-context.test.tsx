@@ -8,7 +8,7 @@ import { createFakeServices } from '@/test/fake-services';
 
 import { LibraryProvider, useLibrary, useRepository } from '../library-context';
 import { ServicesContext } from '../services-context';
-import { SyncProvider, useSync, useSyncService } from '../sync-context';
+import { SyncProvider, useSyncService } from '../sync-context';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -37,7 +37,6 @@ async function renderProviders({ hasBackup = true } = {}) {
       repository: useRepository(),
       service: useSyncService(),
       summaries: useLibrary((state) => state.summaries),
-      isAvailable: useSync((state) => state.isAvailable),
     }),
     {
       wrapper: ({ children }) => (
@@ -58,7 +57,7 @@ async function renderProviders({ hasBackup = true } = {}) {
 test.each(['inactive', 'background'] as const)(
   'the %s state saves an edit at once',
   async (appState) => {
-    const { result, services } = await renderProviders();
+    const { result, services } = await renderProviders({ hasBackup: false });
     act(() => void result.current.repository.createChart(buildChart()));
     const [{ id }] = result.current.summaries;
     result.current.repository.saveContent(id, buildChart([{}], { bpm: 90 }));
@@ -72,6 +71,26 @@ test('returning to the foreground syncs', async () => {
   changeAppState('active');
   await advanceTime(0);
   expect(connection.requests).toMatchObject([{ method: 'GET' }]);
+});
+
+test('leaving the foreground uploads an edit whose sync is still debounced', async () => {
+  const { result, connection } = await renderProviders();
+  act(() => void result.current.repository.createChart(buildChart()));
+  await advanceTime(5000);
+  result.current.repository.saveContent(
+    result.current.summaries[0].id,
+    buildChart([{}], { bpm: 90 }),
+  );
+  changeAppState('background');
+  await advanceTime(0);
+  expect(connection.requests.at(-1)).toMatchObject({ body: { content: { bpm: 90 } } });
+});
+
+test('leaving the foreground without changes sends no request', async () => {
+  const { connection } = await renderProviders();
+  changeAppState('background');
+  await advanceTime(0);
+  expect(connection.requests).toEqual([]);
 });
 
 test('regaining the network syncs', async () => {
@@ -98,5 +117,5 @@ test('a build without backup keeps charts local', async () => {
   act(() => void result.current.repository.createChart(buildChart()));
   changeAppState('active');
   await advanceTime(5000);
-  expect(result.current).toMatchObject({ isAvailable: false, summaries: [{ syncState: 'local' }] });
+  expect(result.current.summaries).toMatchObject([{ syncState: 'local' }]);
 });

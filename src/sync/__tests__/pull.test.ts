@@ -28,6 +28,15 @@ describe('a pulled chart', () => {
     expect(listRows(phone)).toEqual(['Edited: synced']);
   });
 
+  test('that the device has uploaded is skipped without reading its file', async () => {
+    const { phone, id } = await createSyncedScenario();
+    const observeOperation = jest.fn(() => false);
+    phone.fileStore.setFault(observeOperation);
+    await phone.service.syncNow();
+    expect(getAccountState(phone).cursor).toBe(1);
+    expect(observeOperation).not.toHaveBeenCalledWith('read', getChartPath(id));
+  });
+
   test('replaces an unchanged chart, also in an open Editor', async () => {
     const { phone, tablet, id } = await createSyncedScenario();
     const listener = jest.fn();
@@ -83,6 +92,20 @@ describe('a pulled chart', () => {
     await editAndSync(tablet, id, 'Newer');
     await phone.restart();
     expect(phone.fileStore.readFile(getChartPath(id))).toBe('corrupt');
+  });
+
+  test('is pulled again when its local file could not be read', async () => {
+    const { phone, tablet, id } = await createSyncedScenario(createFakeServer({ pageSize: 1 }));
+    await editAndSync(tablet, id, 'Newer');
+    createChart(tablet, 'Other');
+    await tablet.service.syncNow();
+    phone.fileStore.setFault((operation, path) => operation === 'read' && path.includes(id));
+    await phone.service.syncNow();
+    expect(listRows(phone)).toEqual(['Original: synced', 'Other: synced']);
+
+    phone.fileStore.setFault(undefined);
+    await phone.service.syncNow();
+    expect(listRows(phone)).toEqual(['Newer: synced', 'Other: synced']);
   });
 
   test('moves a different local chart with the same id to a new id', async () => {
