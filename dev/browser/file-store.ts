@@ -17,7 +17,7 @@ export type FileEntry = [string, { text: string; fingerprint: string } | null];
 
 /**
  * Serves files from memory and persists them in IndexedDB. A reload can abort an IndexedDB
- * transaction, so changes also go to a journal in localStorage until they are committed.
+ * transaction, so a hidden page keeps its uncommitted changes in a journal in localStorage.
  */
 export async function openBrowserFileStore(): Promise<FileStore> {
   const { databaseName, objectStoreName, journalKey, diskFullKey } = BROWSER_STORAGE;
@@ -27,8 +27,9 @@ export async function openBrowserFileStore(): Promise<FileStore> {
   const queuedChanges = new Map(journal);
 
   function saveJournal(): void {
-    // A bulk restore exceeds the localStorage quota, and then relies on IndexedDB alone.
     localStorage.removeItem(journalKey);
+    if (!document.hidden) return;
+    // A bulk restore exceeds the localStorage quota, and then relies on IndexedDB alone.
     attempt(() => localStorage.setItem(journalKey, JSON.stringify([...journal])));
   }
 
@@ -50,6 +51,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     return localStorage.getItem(diskFullKey) !== null;
   }
 
+  document.addEventListener('visibilitychange', saveJournal);
   void persistChanges();
 
   return {
