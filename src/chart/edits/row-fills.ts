@@ -6,7 +6,7 @@ import { setSubdivision } from './grid';
 import { addNote } from './notes';
 import { updateMeasure } from './update';
 
-export type RowFill = 'quarters' | 'eighths' | 'sixteenths' | 'offBeats';
+export type RowFill = 'quarters' | 'eighths' | 'sixteenths' | 'offBeats' | 'shuffle';
 
 interface RowFillInfo {
   /** The coarsest subdivision that holds the fill. */
@@ -25,6 +25,7 @@ const ROW_FILLS: Readonly<Record<RowFill, RowFillInfo>> = {
     tripletOffsets: [0, 80, 160, 240, 320, 400],
   },
   offBeats: { subdivision: 8, straightOffsets: [240, 480], tripletOffsets: [320] },
+  shuffle: { subdivision: 8, straightOffsets: [0, 240, 480], tripletOffsets: [0, 320] },
 };
 
 /**

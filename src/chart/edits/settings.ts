@@ -22,11 +22,16 @@ export function setTitle(content: ChartContent, title: string): ChartContent {
   });
 }
 
-/** Rounds and clamps `bpm`. Does nothing when it is NaN. */
+/** Rounds `bpm` and clamps it to the valid range. */
+export function clampBpm(bpm: number): number {
+  return clamp(Math.round(bpm), MIN_BPM, MAX_BPM);
+}
+
+/** Applies `clampBpm`. Does nothing when `bpm` is NaN. */
 export function setBpm(content: ChartContent, bpm: number): ChartContent {
   if (Number.isNaN(bpm)) return content;
   return produce(content, (draft) => {
-    draft.bpm = clamp(Math.round(bpm), MIN_BPM, MAX_BPM);
+    draft.bpm = clampBpm(bpm);
   });
 }
 

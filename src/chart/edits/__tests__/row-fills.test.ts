@@ -22,6 +22,7 @@ describe('fillRow', () => {
     ['eighths', 'xxx x-x-x-'],
     ['sixteenths', 'xxx xxxxxx'],
     ['offBeats', '--x ----x-'],
+    ['shuffle', 'x-x x---x-'],
   ])('writes %s in triplet beats as %s', (fill, expectedRow) => {
     const tuplets = [
       { beatIndex: 0, slotCount: 3 },
