@@ -4,7 +4,14 @@ import { parseChartContent } from '@/src/chart/schema';
 import { ImportError, type ImportResult } from '@/src/formats/import-result';
 import { attempt } from 'es-toolkit';
 
+import { PROPERTY_SEED } from './chart-arbitraries';
 import { buildMeasure, type MeasureSpec } from './chart-builders';
+
+/** Set FUZZ_RUN_COUNT for a longer search than the default. */
+export const FUZZ_PARAMETERS = {
+  seed: PROPERTY_SEED,
+  numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 200),
+};
 
 /** Compares every field of every measure except its id. */
 export function expectMeasures(content: ChartContent, specs: MeasureSpec[]): void {

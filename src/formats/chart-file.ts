@@ -1,17 +1,23 @@
 import { FORMAT_VERSION, type ChartContent } from '@/src/chart/model';
 import { parseChartContent } from '@/src/chart/schema';
+import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
-import { assertInputSize } from './import-limits';
+import { assertInputSize, assertMeasureCount } from './import-limits';
 import { ImportError, type ImportResult } from './import-result';
 
 export const CHART_FILE_EXTENSION = 'flamacue';
 export const CHART_FILE_MIME_TYPE = 'application/vnd.flamacue+json';
 
 const FORMAT_NAME = 'flamacue';
+const INVALID_CONTENT_MESSAGE =
+  'This chart file is damaged: part of it isn’t a valid chart. Ask for it to be exported again.';
 
 const markerSchema = z.object({ format: z.literal(FORMAT_NAME) });
 const newerFormatSchema = z.object({ formatVersion: z.number().gt(FORMAT_VERSION) });
-const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), content: z.unknown() });
+const envelopeSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
+  content: z.looseObject({ measures: z.custom<object>(isPlainObject) }),
+});
 
 /** Returns the text of a chart file. It holds the content only: no chart id, owner or timestamps. */
 export function exportChartFile(content: ChartContent): string {
@@ -21,7 +27,7 @@ export function exportChartFile(content: ChartContent): string {
 /** Returns exactly the exported content. Throws an ImportError that names the cause otherwise. */
 export function importChartFile(text: string): ImportResult {
   assertInputSize('file', text.length);
-  const value = runOrRefuse(
+  const value = parseOrThrow(
     (): unknown => JSON.parse(text.trim()),
     'This chart file is cut short or damaged. Ask for it to be sent again.',
   );
@@ -33,14 +39,15 @@ export function importChartFile(text: string): ImportResult {
       'This chart was made with a newer version of Flamacue. Update the app to open it.',
     );
   }
-  const content = runOrRefuse(
-    () => parseChartContent(envelopeSchema.parse(value).content),
-    'This chart file is damaged: part of it isn’t a valid chart. Ask for it to be exported again.',
-  );
-  return { content, warnings: [] };
+  const { content } = parseOrThrow(() => envelopeSchema.parse(value), INVALID_CONTENT_MESSAGE);
+  assertMeasureCount(Object.keys(content.measures).length);
+  return {
+    content: parseOrThrow(() => parseChartContent(content), INVALID_CONTENT_MESSAGE),
+    warnings: [],
+  };
 }
 
-function runOrRefuse<Value>(parse: () => Value, message: string): Value {
+function parseOrThrow<Value>(parse: () => Value, message: string): Value {
   try {
     return parse();
   } catch (cause) {

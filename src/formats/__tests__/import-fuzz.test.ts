@@ -1,13 +1,11 @@
-import { PROPERTY_SEED, timeSigArbitrary } from '@/test/chart-arbitraries';
+import { timeSigArbitrary } from '@/test/chart-arbitraries';
 import { buildChart, buildHairpin, createIdSequence } from '@/test/chart-builders';
-import { expectChartOrImportError } from '@/test/import-assertions';
+import { expectChartOrImportError, FUZZ_PARAMETERS } from '@/test/import-assertions';
 import fc from 'fast-check';
 import { exportChartFile, importChartFile } from '../chart-file';
 import { importDrumTab } from '../drum-tab';
 import { importGrooveScribeUrl } from '../groove-scribe';
 import { importSource, recognizeFile } from '../import-source';
-
-const PARAMETERS = { seed: PROPERTY_SEED, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 300) };
 
 const TAB = `Title: Fuzz
 Tempo: 90, 4/4
@@ -64,26 +62,26 @@ it('gives a valid chart or an ImportError for a damaged tab', () => {
   const property = fc.property(mutationArbitrary(TAB), overrideArbitrary, (text, timeSig) =>
     expectChartOrImportError(() => importDrumTab(text, createIdSequence(), { timeSig })),
   );
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FUZZ_PARAMETERS);
 });
 
 it('gives a valid chart or an ImportError for a damaged link', () => {
   const property = fc.property(mutationArbitrary(LINK), (text) =>
     expectChartOrImportError(() => importGrooveScribeUrl(text, createIdSequence())),
   );
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FUZZ_PARAMETERS);
 });
 
 it('gives a valid chart or an ImportError for a damaged chart file', () => {
   const property = fc.property(mutationArbitrary(CHART_FILE), (text) =>
     expectChartOrImportError(() => importChartFile(text)),
   );
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FUZZ_PARAMETERS);
 });
 
 it('gives a valid chart or an ImportError for random bytes', () => {
   const property = fc.property(fc.uint8Array({ maxLength: 200 }), (bytes) =>
     expectChartOrImportError(() => importSource(recognizeFile(bytes), createIdSequence())),
   );
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FUZZ_PARAMETERS);
 });

@@ -3,6 +3,7 @@ import { expectImportError } from '@/test/import-assertions';
 import { exportChartFile } from '../chart-file';
 import { importSource, recognizeFile, recognizeText } from '../import-source';
 import { exportMidi } from '../midi';
+import { exportMusicXml } from '../music-xml';
 
 const MEGABYTE = 1024 * 1024;
 const CHART = buildChart([{ snare: '----x' }]);
@@ -43,6 +44,22 @@ it('imports a Latin-1 tab and says why characters are missing', () => {
   expect(warnings).toEqual([expect.stringContaining('UTF-8')]);
 });
 
+it('says why characters of a Latin-1 MIDI title are missing', () => {
+  const bytes = Buffer.from(exportMidi({ ...CHART, title: 'Cafe' }));
+  bytes.write('Café', bytes.indexOf('Cafe'), 'latin1');
+  expect(importFile(bytes).warnings).toEqual([expect.stringContaining('UTF-8')]);
+});
+
+it('imports a chart file that was pasted with text around it', () => {
+  const source = recognizeText(`For Friday:\n\`\`\`json\n${exportChartFile(CHART)}\`\`\``);
+  expect(importSource(source, createIdSequence()).content).toEqual(CHART);
+});
+
+it('refuses a chart file with more than 500 measures', () => {
+  const bytes = Buffer.from(exportChartFile(buildChart(Array(501).fill({}))));
+  expectImportError(() => importFile(bytes), /more than 500 measures/);
+});
+
 it('accepts a chart file above the limit for text', () => {
   const bytes = Buffer.from(exportChartFile(CHART).padEnd(3 * MEGABYTE));
   expect(importFile(bytes).content).toEqual(CHART);
@@ -51,6 +68,10 @@ it('accepts a chart file above the limit for text', () => {
 it.each([
   ['an empty file', () => new Uint8Array(), /empty/],
   ['UTF-16 text', () => Buffer.from(`\ufeff${TAB}`, 'utf16le'), /save it as UTF-8/],
+  ['a PDF', () => Buffer.from('%PDF-1.7'), /from a PDF/],
+  ['rich text', () => Buffer.from(`{\\rtf1\\ansi ${TAB}}`), /formatted document/],
+  ['a web page', () => Buffer.from(`<!DOCTYPE html><pre>${TAB}</pre>`), /formatted document/],
+  ['MusicXML', () => Buffer.from(exportMusicXml(CHART)), /MusicXML can’t be imported/],
   ['text over 2 MB', () => Buffer.from(TAB.padEnd(2 * MEGABYTE + 1)), /text .* 2 MB/],
   ['MIDI over 2 MB', () => Buffer.from('MThd'.padEnd(2 * MEGABYTE + 1)), /MIDI file .* 2 MB/],
   ['any file over 20 MB', () => new Uint8Array(20 * MEGABYTE + 1), /20 MB/],

@@ -65,6 +65,6 @@ function isRepeatedInstrument({ label }: TabRow, rows: readonly TabRow[]): boole
   return SINGLE_INSTRUMENTS.includes(type) || (type === 'kick' && rows.at(-1)?.label !== label);
 }
 
-function isFootRow({ label }: TabRow): boolean {
+export function isFootRow({ label }: TabRow): boolean {
   return FOOT_INSTRUMENTS.includes(identifyLabel(label)?.type);
 }

@@ -10,6 +10,7 @@ import { readBarNotes } from './notes';
 import type { AnnotatedSystem } from './repeats';
 import { listHitSymbols, type TabRow } from './rows';
 import type { Voice } from './symbols';
+import { isSplitSystem } from './systems';
 
 const DEFAULT_METER: Meter = { beatCount: 4, beatUnit: 4 };
 
@@ -29,7 +30,12 @@ export function readMeasures(
   let measures: MeasureDraft[] = [];
   let measureCount = 0;
 
-  for (const system of systems) {
+  for (const [systemIndex, system] of systems.entries()) {
+    if (systemIndex > 0 && isSplitSystem(systems[systemIndex - 1], system)) {
+      warnings.addMessage(
+        `The ${system.rows[0].label} row starts measure ${measureCount + 1}. If it’s played with the rows above it, remove the empty line between them.`,
+      );
+    }
     const newMeter = findStatedMeter(system);
     if (newMeter) countTextsByWidth.clear();
     statedMeter = newMeter ?? statedMeter;

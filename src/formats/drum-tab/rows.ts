@@ -7,6 +7,8 @@ const MIN_UNBARRED_WIDTH = 8;
 const MAX_UNKNOWN_FRACTION = 0.4;
 /** A barline, or the gap before notes in a row that has no opening barline. */
 const BODY_START = /\||[: [][-.xogf][-.xogf ]{5}/i;
+/** A label that touches its notes, such as "Hf" in "Hf----x---". */
+const TOUCHING_LABEL = /^ {0,40}[A-Z][A-Za-z\d]?(?=-[-xoXOgfd]{7})/;
 const LABEL_START = /[a-z0-9]/i;
 const NOTE_CHARACTER = /[-._=·~xo0gfdbrl@#%]/gi;
 const LETTER_RUN = /[a-z]+/gi;
@@ -29,16 +31,15 @@ export interface TabRow {
 
 /** Returns undefined for a line that is not a row of notes, such as prose or a legend entry. */
 export function parseRow(line: string): TabRow | undefined {
-  const labelEndColumn = line.search(BODY_START);
+  const touchingLabel = TOUCHING_LABEL.exec(line)?.[0];
+  const labelEndColumn = touchingLabel?.length ?? line.search(BODY_START);
   if (labelEndColumn === -1) return undefined;
   const label = cleanLabel(line.slice(0, labelEndColumn));
   if (label.length > MAX_LABEL_LENGTH) return undefined;
   if (line[labelEndColumn] !== '|' && !identifyLabel(label)) return undefined;
 
-  const segments = splitCell(
-    { startColumn: labelEndColumn + 1, text: line.slice(labelEndColumn + 1) },
-    '|',
-  );
+  const startColumn = touchingLabel ? labelEndColumn : labelEndColumn + 1;
+  const segments = splitCell({ startColumn, text: line.slice(startColumn) }, '|');
   const lastSegment = segments[segments.length - 1];
   const unclosedText = findUnclosedNotes(lastSegment.text, segments[0].text);
   const cells = [

@@ -1,9 +1,16 @@
-import { takeWhile } from 'es-toolkit';
+import { intersectionBy, takeWhile } from 'es-toolkit';
 import { assertMeasureCount } from '../import-limits';
-import { appendRow, inheritLabels, isGuitarBlock, splitBlock, type TabBlock } from './blocks';
+import {
+  appendRow,
+  inheritLabels,
+  isFootRow,
+  isGuitarBlock,
+  splitBlock,
+  type TabBlock,
+} from './blocks';
 import { isCountLine } from './count-line';
 import { isBracketLine, isRepeatLine } from './repeat-marks';
-import { parseRow, type TabRow } from './rows';
+import { joinCells, parseRow, type TabRow } from './rows';
 
 const STICKING_LINE = /^[-rl |.()]+$/i;
 const STICKING_LABEL = /^ {0,40}(?:stick(?:ings?)?|hands?|st) {0,8}[:|]?/i;
@@ -49,6 +56,17 @@ export function groupSystems(lines: readonly string[]): TabDocument {
 /** Returns those of `linesAbove` that no empty line separates from the system. */
 export function listAdjacentLines(linesAbove: readonly string[]): string[] {
   return linesAbove.slice(linesAbove.lastIndexOf('') + 1);
+}
+
+/** True when `upper` and `lower` look like one system with a stray empty line in it. */
+export function isSplitSystem(upper: TabSystem, lower: TabSystem): boolean {
+  return (
+    [...upper.linesBelow, ...lower.linesAbove].every((line) => line === '') &&
+    joinCells(upper.rows[0]).length === joinCells(lower.rows[0]).length &&
+    !upper.rows.some(isFootRow) &&
+    lower.rows.some(isFootRow) &&
+    intersectionBy(upper.rows, lower.rows, ({ label }) => label).length === 0
+  );
 }
 
 /** Returns `line` without its label when it holds only stickings, such as "R L R R". */

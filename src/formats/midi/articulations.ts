@@ -11,9 +11,11 @@ export interface StrokeGroup {
   graceCount: number;
 }
 
-interface DynamicRules {
+interface ArticulationRules {
   /** The pieces on which a soft stroke is a ghost note. Undefined means every piece. */
   ghostPieces?: readonly Piece[];
+  /** The pieces on which close strokes are a flam or a drag. Undefined means every piece. */
+  gracePieces?: readonly Piece[];
   /** A ghost note is at most this fraction of the piece's normal velocity. */
   ghostRatio: number;
   /** An accent exceeds the piece's normal velocity by at least this much. */
@@ -21,8 +23,13 @@ interface DynamicRules {
 }
 
 /** A programmed difference is deliberate. A played one must stand out from natural variation. */
-const PROGRAMMED_RULES: DynamicRules = { ghostRatio: 0.65, accentMargin: 23 };
-const PLAYED_RULES: DynamicRules = { ghostPieces: ['snare'], ghostRatio: 0.8, accentMargin: 35 };
+const PROGRAMMED_RULES: ArticulationRules = { ghostRatio: 0.65, accentMargin: 23 };
+const PLAYED_RULES: ArticulationRules = {
+  ghostPieces: ['snare'],
+  gracePieces: ['snare', 'tom1', 'tom2', 'tom3'],
+  ghostRatio: 0.8,
+  accentMargin: 35,
+};
 
 const MEDIUM_VELOCITY_RANGE = { min: 50, max: 95 };
 const MIN_MEDIUM_RATIO = 0.1;
@@ -38,11 +45,12 @@ export function listArticulations(
   return groups.map(({ main: { piece, velocity, articulation }, graceCount }) => {
     const isAccent = velocity >= normalVelocities[piece] + rules.accentMargin;
     const isSoft = velocity <= normalVelocities[piece] * rules.ghostRatio;
+    const hasGrace = graceCount > 0 && (rules.gracePieces?.includes(piece) ?? true);
     if (articulation) return articulation;
     if (isSoft && (rules.ghostPieces?.includes(piece) ?? true)) return 'ghost';
+    if (!hasGrace) return isAccent ? 'accent' : 'normal';
     if (graceCount > 1) return 'drag';
-    if (graceCount === 1) return isAccent ? 'accentedFlam' : 'flam';
-    return isAccent ? 'accent' : 'normal';
+    return isAccent ? 'accentedFlam' : 'flam';
   });
 }
 

@@ -2,20 +2,31 @@
 import type { Swing } from '@/src/chart/model';
 import { TICKS_PER_WHOLE } from '@/src/chart/slot-grid';
 import { clamp, median, sumBy } from 'es-toolkit';
-import { listBeatGrids, quantizeBeat, type Beat, type Feel, type QuantizedBeat } from './quantize';
+import {
+  listBeatGrids,
+  quantizeBeat,
+  SHUFFLE_TICK,
+  type Beat,
+  type Feel,
+  type QuantizedBeat,
+} from './quantize';
 
-type Pulse = Pick<Feel, 'isTriplet' | 'swing'>;
+type Pulse = Pick<Feel, 'isTriplet' | 'swing' | 'shuffleDelayTicks'>;
 
 const PLAIN_PULSES: readonly Pulse[] = [{ isTriplet: false }, { isTriplet: true }];
 const SWUNG_PULSES: readonly Pulse[] = [
   { isTriplet: false, swing: { subdivision: 16, percent: 25 } },
   { isTriplet: false, swing: { subdivision: 8, percent: 15 } },
+  { isTriplet: true, shuffleDelayTicks: 0 },
 ];
 
-/** Less swing is heard as straight. More is written out, as triplets or dotted notes. */
+/** Less swing is heard as straight. Eighths that reach their maximum are written as a shuffle. */
 const MIN_SWING_PERCENT = 10;
-const MAX_SWING_PERCENTS = { 8: 20, 16: 36 };
+const MAX_SWING_PERCENTS = { 8: 25, 16: 36 };
 const SWING_COST = 8;
+/** A shuffle is written as triplets also when it is played lighter or harder than 2:1. */
+const MAX_SHUFFLE_DELAY_TICKS = 30;
+const UNEVEN_SHUFFLE_COST = 3;
 
 /** Just under a thirty-second, so that an offset never explains a written rhythm. */
 const MAX_OFFSET_TICKS = 55;
@@ -72,8 +83,14 @@ export function findPlayedFeel(beats: readonly Beat[], ticksPerSecond: number): 
     (feel) =>
       sumBeatCosts(sample, feel) +
       (feel.offsetTicks / typicalOffsetTicks) ** 2 / 2 +
-      (feel.swing ? SWING_COST : 0),
+      getPulseCost(feel),
   );
+}
+
+function getPulseCost({ swing, shuffleDelayTicks }: Pulse): number {
+  if (!swing) return shuffleDelayTicks === undefined ? 0 : UNEVEN_SHUFFLE_COST;
+  const isShuffle = swing.subdivision === 8 && swing.percent === MAX_SWING_PERCENTS[8];
+  return isShuffle ? Infinity : SWING_COST;
 }
 
 function sampleBeats(beats: readonly Beat[]): Beat[] {
@@ -106,10 +123,11 @@ function fitFeel(beats: readonly Beat[], initialFeel: Feel): Feel {
 function refineFeel(beats: readonly Beat[], feel: Feel, typicalSpreadTicks: number): Feel {
   const { plainErrors, swungErrors } = listErrors(
     beats.map((beat) => quantizeBeat(beat, feel)),
-    feel.swing,
+    feel,
   );
   const plainBias = getMedianOrZero(plainErrors);
   const swungBias = getMedianOrZero(swungErrors);
+  const delayTicks = swungBias - plainBias;
   const absoluteErrors = [
     ...plainErrors.map((error) => Math.abs(error - plainBias)),
     ...swungErrors.map((error) => Math.abs(error - swungBias)),
@@ -118,24 +136,30 @@ function refineFeel(beats: readonly Beat[], feel: Feel, typicalSpreadTicks: numb
 
   return {
     isTriplet: feel.isTriplet,
-    swing: feel.swing && adjustSwing(feel.swing, swungBias - plainBias),
-    offsetTicks: clamp(feel.offsetTicks + plainBias, -MAX_OFFSET_TICKS, MAX_OFFSET_TICKS),
+    swing: feel.swing && adjustSwing(feel.swing, delayTicks),
+    shuffleDelayTicks:
+      feel.shuffleDelayTicks === undefined
+        ? undefined
+        : limitMagnitude(feel.shuffleDelayTicks + delayTicks, MAX_SHUFFLE_DELAY_TICKS),
+    offsetTicks: limitMagnitude(feel.offsetTicks + plainBias, MAX_OFFSET_TICKS),
     spreadTicks:
       (measuredSpreadTicks * absoluteErrors.length + typicalSpreadTicks * TYPICAL_SPREAD_WEIGHT) /
       (absoluteErrors.length + TYPICAL_SPREAD_WEIGHT),
   };
 }
 
-/** Separates the timing errors of the second notes of swung pairs from all others. */
+/** Separates the timing errors of the second notes of swung or shuffled pairs from all others. */
 function listErrors(
   quantizedBeats: readonly QuantizedBeat[],
-  swing: Swing | undefined,
+  { swing, shuffleDelayTicks }: Pulse,
 ): { plainErrors: number[]; swungErrors: number[] } {
   const plainErrors: number[] = [];
   const swungErrors: number[] = [];
   for (const { isTriplet, strokes } of quantizedBeats) {
     for (const { beatTick, errorTicks } of strokes) {
-      const isSwung = swing && !isTriplet && (beatTick / getNoteTicks(swing)) % 2 === 1;
+      const isSwung = isTriplet
+        ? shuffleDelayTicks !== undefined && beatTick === SHUFFLE_TICK
+        : swing && (beatTick / getNoteTicks(swing)) % 2 === 1;
       (isSwung ? swungErrors : plainErrors).push(errorTicks);
     }
   }
@@ -157,4 +181,8 @@ function getNoteTicks(swing: Swing): number {
 
 function getMedianOrZero(values: readonly number[]): number {
   return values.length > 0 ? median(values) : 0;
+}
+
+function limitMagnitude(value: number, maxMagnitude: number): number {
+  return clamp(value, -maxMagnitude, maxMagnitude);
 }

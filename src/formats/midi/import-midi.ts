@@ -3,12 +3,13 @@ import { getBeatTicks, TICKS_PER_QUARTER } from '@/src/chart/slot-grid';
 import { buildImportResult, type MeasureDraft } from '../import-chart';
 import { assertInputSize, assertMeasureCount } from '../import-limits';
 import type { TimedNote } from '../import-measure';
-import { findMostFrequent } from '../import-meter';
+import { findMostFrequent, type MeasureFrame } from '../import-meter';
 import { ImportError, type ImportResult } from '../import-result';
 import { createWarningCollector } from '../import-warnings';
-import { listMeasureFrames, type MeasureFrame } from './meter';
-import { decodeMidiFile, decodeMidiText } from './midi-bytes';
-import { readDrumSequence, type DrumSequence } from './sequence';
+import { listMeasureFrames } from './meter';
+import { decodeMidiFile } from './midi-bytes';
+import { listSectionNames } from './sections';
+import { readDrumSequence } from './sequence';
 import { listStrokes } from './strokes';
 import { findMainTempo, MICROSECONDS_PER_SECOND } from './tempo';
 import { transcribeStrokes, type Transcription } from './transcribe';
@@ -38,6 +39,7 @@ export function importMidi(bytes: Uint8Array, createId: CreateId): ImportResult 
   const transcription = transcribeStrokes(strokes, allFrames, ticksPerSecond, warnings);
   const frames = allFrames.slice(0, countMeasures(allFrames, transcription, sequence.endTick));
   for (const { warning } of frames) if (warning) warnings.addMessage(warning);
+  const sectionNames = listSectionNames(sequence.markers, frames, warnings);
   const timeSig = findMostFrequent(frames.map((frame) => frame.timeSig));
   return buildImportResult(
     {
@@ -45,7 +47,7 @@ export function importMidi(bytes: Uint8Array, createId: CreateId): ImportResult 
       timeSig,
       bpm: (ticksPerSecond * SECONDS_PER_MINUTE) / getBeatTicks(timeSig),
       swing: transcription.feel.swing,
-      measures: listMeasureDrafts(frames, transcription, sequence.markers),
+      measures: listMeasureDrafts(frames, transcription, sectionNames),
     },
     createId,
     warnings,
@@ -67,16 +69,15 @@ function countMeasures(
 function listMeasureDrafts(
   frames: readonly MeasureFrame[],
   { feel, notes }: Transcription,
-  markers: DrumSequence['markers'],
+  sectionNames: readonly string[],
 ): MeasureDraft[] {
   const measureNotes = frames.map((): TimedNote[] => []);
   for (const note of notes) measureNotes[note.measureIndex].push(note);
-  const markerTexts = new Map(markers.map(({ tick, event }) => [tick, event.text]));
 
-  return frames.map(({ timeSig, startTick }, measureIndex) => ({
+  return frames.map(({ timeSig }, measureIndex) => ({
     timeSig,
     notes: measureNotes[measureIndex],
     isTripletFeel: feel.isTriplet,
-    section: decodeMidiText(markerTexts.get(startTick) ?? ''),
+    section: sectionNames[measureIndex],
   }));
 }

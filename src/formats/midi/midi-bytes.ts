@@ -7,11 +7,10 @@ const HEADER_ID = 'MThd';
 const TRACK_LENGTH_OFFSET = 18;
 const TRACK_DATA_OFFSET = 22;
 const EVENTS_PER_BATCH = 128;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
-const NOT_MIDI_MESSAGE = 'This is not a MIDI file.';
+const NOT_MIDI_MESSAGE = 'This isn’t a MIDI file.';
 const TRUNCATED_MESSAGE = 'This MIDI file is truncated: its end is missing. Get a complete copy.';
-const DAMAGED_MESSAGE = 'This MIDI file is damaged and cannot be read.';
+const DAMAGED_MESSAGE = 'This MIDI file is damaged and can’t be read.';
 
 /** Parses a Standard MIDI File. Throws an ImportError for any other `bytes`. */
 export function decodeMidiFile(bytes: Uint8Array): MidiData {
@@ -84,14 +83,10 @@ function* generateBatches(events: Iterable<MidiEvent>): Generator<MidiEvent[]> {
   yield batch;
 }
 
-/**
- * midi-file holds text as one character per byte. MIDI names no encoding: current programs write
- * UTF-8 and older ones Latin-1, which is what `byteString` already is.
- */
+/** Decodes UTF-8 from `byteString`, in which midi-file holds one character per byte. */
 export function decodeMidiText(byteString: string): string {
   const bytes = Uint8Array.from(byteString, (character) => character.charCodeAt(0));
-  const text = new TextDecoder().decode(bytes);
-  return text.includes(REPLACEMENT_CHARACTER) ? byteString : text;
+  return new TextDecoder().decode(bytes);
 }
 
 export function encodeMidiText(text: string): string {

@@ -20,6 +20,8 @@ export interface Beat {
 export interface Feel {
   isTriplet: boolean;
   swing?: Swing;
+  /** How much later than written the last note of an eighth triplet is played. */
+  shuffleDelayTicks?: number;
   /** Constant timing error: negative when rushing, positive when dragging. */
   offsetTicks: number;
   /** Scale of the random timing error. */
@@ -49,6 +51,9 @@ interface BeatGrid {
   straightCost: number;
   tripletCost: number;
 }
+
+/** The last note of an eighth triplet, which is the off-beat of a shuffle. */
+export const SHUFFLE_TICK = 320;
 
 const BEAT_GRIDS: readonly BeatGrid[] = [
   { slotTicks: 240, isTriplet: false, straightCost: 0.5, tripletCost: 4 },
@@ -87,10 +92,9 @@ export function listBeatGrids(beat: Beat): readonly BeatGrid[] {
 }
 
 function quantizeToGrid(beat: Beat, grid: BeatGrid, feel: Feel): QuantizedBeat {
-  const swing = grid.isTriplet ? undefined : feel.swing;
   const expectedTicks: number[] = [];
   for (let beatTick = 0; beatTick <= beat.durationTicks; beatTick += grid.slotTicks) {
-    expectedTicks.push(beat.startTick + applySwing(beatTick, swing) + feel.offsetTicks);
+    expectedTicks.push(beat.startTick + getExpectedTick(beatTick, grid, feel));
   }
 
   let cost = feel.isTriplet ? grid.tripletCost : grid.straightCost;
@@ -113,6 +117,12 @@ function quantizeToGrid(beat: Beat, grid: BeatGrid, feel: Feel): QuantizedBeat {
     strokes.push({ stroke, beatTick, errorTicks, isOrnament });
   }
   return { cost, isTriplet: grid.isTriplet, strokes };
+}
+
+function getExpectedTick(beatTick: number, grid: BeatGrid, feel: Feel): number {
+  const { swing, shuffleDelayTicks = 0, offsetTicks } = feel;
+  if (!grid.isTriplet) return applySwing(beatTick, swing) + offsetTicks;
+  return beatTick + offsetTicks + (beatTick === SHUFFLE_TICK ? shuffleDelayTicks : 0);
 }
 
 function getOnsetCost(beatTick: number): number {

@@ -10,7 +10,7 @@ import { DEFAULT_MICROSECONDS_PER_QUARTER, MICROSECONDS_PER_SECOND } from './tem
 const DRUM_TRACK_NAME = /drum|percussion|\bkit\b/i;
 /** A sequencer's default track name, which says less than the file name does. */
 const DEFAULT_TRACK_NAME =
-  /^(base|midi|drums?|kit|set|percussion|tempo|conductor|track|sequence|untitled|[\d\s\0_-])*$/i;
+  /^(base|midi|drums?|kit|set|percussion|tempo|conductor|track|sequence|untitled|[\d\s\0_-]){0,40}$/i;
 
 /** The parts of a MIDI file that a chart is made from. Each list is in time order. */
 export interface DrumSequence {
@@ -33,7 +33,7 @@ export function readDrumSequence(midi: MidiData, warnings: WarningCollector): Dr
   );
   if (allDrumTracks.length === 0) {
     throw new ImportError(
-      'This MIDI file has no drum track. Put the drums on channel 10, or name their track "Drums".',
+      'This MIDI file has no drum track. Put the drums on channel 10, or name their track “Drums”.',
     );
   }
 

@@ -3,15 +3,17 @@ import { getBeatTicks } from '@/src/chart/slot-grid';
 import { GRACE_COUNTS } from '@/src/engraving/chord/grace-notes';
 import { groupBy } from 'es-toolkit';
 import type { TimedNote } from '../import-measure';
+import type { MeasureFrame } from '../import-meter';
 import type { WarningCollector } from '../import-warnings';
 import { listArticulations, type StrokeGroup } from './articulations';
 import { findPlayedFeel, findProgrammedFeel, isProgrammed } from './feel';
-import type { MeasureFrame } from './meter';
 import { quantizeBeat, type Beat, type Feel } from './quantize';
 import type { Stroke } from './strokes';
 
 /** Closer strokes are one hit that was layered or triggered twice. */
 const MIN_GRACE_LEAD_SECONDS = 0.006;
+/** Strokes at random times have a spread of about 40 ticks around a grid of sixteenths. */
+const MAX_RELIABLE_SPREAD_TICKS = 33;
 
 interface Position {
   measureIndex: number;
@@ -39,6 +41,11 @@ export function transcribeStrokes(
   const beats = listBeats(strokes, frames);
   const isExact = isProgrammed(beats);
   const feel = isExact ? findProgrammedFeel(beats) : findPlayedFeel(beats, ticksPerSecond);
+  if (feel.spreadTicks > MAX_RELIABLE_SPREAD_TICKS) {
+    warnings.addMessage(
+      'The playing doesn’t follow this file’s tempo, so the rhythms may be wrong. A take that was recorded to a click works best.',
+    );
+  }
   const positionedStrokes = attachOrnaments(positionStrokes(beats, frames, feel, warnings));
 
   const strokesByNote = groupBy(

@@ -53,6 +53,10 @@ it.each([
   ['spaces between beats', TAB.replace(/[-xog]{4}/g, '$& ')],
   ['spaces between notes', TAB.replace(/[-xog]/g, '$& ')],
   ['a leading dash in each measure', TAB.replace(/\|(?=.)/g, '|-')],
+  [
+    'a leading dash that touches the label',
+    TAB.replace(/\|(?=.)/g, '|-').replace(/^(\w+)\|/gm, '$1'),
+  ],
   ['a trailing dash in each measure', TAB.replace(/([-o])\|/g, '$1-|')],
   ['a dash at both ends of each measure', TAB.replace(/[-xog]{16}/g, '-$&-')],
   ['the long dashes of a phone keyboard', TAB.replaceAll('--', '—')],
@@ -103,6 +107,11 @@ it('places a row that starts at a later barline', () => {
 it('names a measure whose rows differ in length', () => {
   const { warnings } = importLines('H|xxxxxxxx|xxxxxxxx|', 'S|--o---o-|--o--o-|');
   expect(warnings).toEqual(['The rows of measure 2 differ in length. Check it.']);
+});
+
+it('reports an empty line that may have divided one system', () => {
+  const { warnings } = importLines('H|xxxxxxxx|', '', 'S|--o---o-|', 'B|o---o---|');
+  expect(warnings).toEqual([expect.stringContaining('The S row starts measure 2')]);
 });
 
 describe('guitar tabs', () => {

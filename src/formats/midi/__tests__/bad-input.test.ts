@@ -1,10 +1,8 @@
-import { parseChartContent } from '@/src/chart/schema';
-import { PROPERTY_SEED } from '@/test/chart-arbitraries';
 import { buildChart } from '@/test/chart-builders';
-import { attempt, range } from 'es-toolkit';
+import { expectChartOrImportError, FUZZ_PARAMETERS } from '@/test/import-assertions';
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { exportMidi } from '..';
-import { ImportError } from '../../import-result';
 import {
   buildMidiFile,
   buildNoteOn,
@@ -27,15 +25,9 @@ function buildRawFile(trackBytes: number[]) {
   return Uint8Array.from([...header, trackBytes.length, ...trackBytes]);
 }
 
-function expectChartOrImportError(bytes: Uint8Array) {
-  const [error, result] = attempt(() => importBytes(bytes));
-  if (result) expect(parseChartContent(result.content)).toEqual(result.content);
-  else expect(error).toBeInstanceOf(ImportError);
-}
-
 describe('importMidi with bad input', () => {
   it('refuses bytes that are not MIDI', () => {
-    expect(() => importBytes(new TextEncoder().encode('HH|x-x-|'))).toThrow(/not a MIDI file/);
+    expect(() => importBytes(new TextEncoder().encode('HH|x-x-|'))).toThrow(/isn’t a MIDI file/);
   });
 
   it('reports a file that is cut off at any byte as truncated', () => {
@@ -86,9 +78,9 @@ describe('importMidi with bad input', () => {
       fc.property(fc.array(changeArbitrary, { minLength: 1, maxLength: 4 }), (changes) => {
         const bytes = VALID_BYTES.slice();
         for (const [offset, value] of changes) bytes[offset] = value;
-        expectChartOrImportError(bytes);
+        expectChartOrImportError(() => importBytes(bytes));
       }),
-      { seed: PROPERTY_SEED, numRuns: 300 },
+      FUZZ_PARAMETERS,
     );
   });
 
@@ -112,9 +104,9 @@ describe('importMidi with bad input', () => {
     );
     fc.assert(
       fc.property(fc.array(eventArbitrary, { maxLength: 60, size: 'max' }), (events) => {
-        expectChartOrImportError(buildMidiFile([events]));
+        expectChartOrImportError(() => importEvents(events));
       }),
-      { seed: PROPERTY_SEED, numRuns: 60 },
+      FUZZ_PARAMETERS,
     );
   });
 });

@@ -50,6 +50,10 @@ export function buildTrackName(text: string): FileEvent {
   return { tick: 0, deltaTime: 0, type: 'trackName', text };
 }
 
+export function buildMarker(tick: number, text: string): FileEvent {
+  return { tick, deltaTime: 0, type: 'marker', text };
+}
+
 export function buildMidiFile(tracks: FileEvent[][], header: Partial<MidiHeader> = {}): Uint8Array {
   return Uint8Array.from(
     writeMidi({

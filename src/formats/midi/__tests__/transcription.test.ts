@@ -41,6 +41,24 @@ describe('transcription of a played file', () => {
     expect(listBeatTicks(playHiHat([0, 120, 240, 360], 35))).toEqual([0, 120, 240, 360]);
   });
 
+  it.each([302, 350])('reads a shuffle whose off-beats are at tick %d as triplets', (tick) => {
+    expect(listBeatTicks(playHiHat([0, tick]))).toEqual([0, 320]);
+  });
+
+  it('warns about a performance that ignores the tempo of its file', () => {
+    const events = range(200).map((index) => buildNoteOn(index * 209, CLOSED_HI_HAT));
+
+    expect(importEvents(events).warnings[0]).toContain('doesn’t follow this file’s tempo');
+  });
+
+  it('writes two crashes that are struck together as one note, not as a flam', () => {
+    const crashes = [buildNoteOn(465, 49, 80), buildNoteOn(484, 57, 90)];
+
+    expect(transcribePiece('crash', [...playHiHat([0, 240]), ...crashes])).toMatchObject([
+      { tick: 480, articulation: 'normal' },
+    ]);
+  });
+
   it('gives every beat of a shuffle a triplet grid', () => {
     const { content } = importEvents([...playHiHat([0, 320]), buildNoteOn(16 * 480, KICK)]);
 
