@@ -33,3 +33,13 @@ test('swing is saved with its default amount', async ({ page }) => {
     .poll(async () => (await readChartRecord(page, chartId)).content.swing)
     .toEqual({ subdivision: 16, percent: 33 });
 });
+
+test('a missing title is reported and gets the focus', async ({ page }) => {
+  await page.goto('/');
+  await tapButton(page, 'New chart');
+
+  await tapButton(page, 'Create chart');
+
+  await expect(page.getByRole('alert')).toHaveText('Give the chart a title.');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+});

@@ -49,6 +49,7 @@ test('a renamed chart keeps its title after a restart', async ({ page }) => {
   await openLibrary(page, ['Rock']);
 
   await chooseChartAction(page, 'Rock', 'Rename');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Title' }).fill('  Shuffle ');
   await tapButton(page, 'Rename');
   await page.reload();

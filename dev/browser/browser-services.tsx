@@ -26,7 +26,10 @@ export async function registerBrowserApp(): Promise<void> {
     documents: createBrowserDocuments(),
     exporter: createBrowserExports(fileStore),
     PdfPreview: HtmlPreview,
-    backup: createDevBackupService(location.hostname),
+    // `?no-backup` previews a build without a server address.
+    backup: new URLSearchParams(location.search).has('no-backup')
+      ? null
+      : createDevBackupService(location.hostname),
     SheetTextInput: TextInput,
   };
   emulatePhoneBehavior();

@@ -14,3 +14,9 @@ export const sizes = {
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const durationsMs = { fade: 150, sheet: 220 } as const;
+
+/** A style for Reanimated views. Unlike an entering animation, it lets a child take focus at once. */
+export const fadeIn = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: durationsMs.fade,
+};

@@ -42,7 +42,10 @@ export function ChartSettingsForm({
     defaultValues: { ...initialSettings, swing: initialSettings.swing ?? null },
     mode: 'onChange',
   });
-  const { field: title, fieldState: titleState } = useController({ control, name: 'title' });
+  const {
+    field: { ref: titleRef, ...title },
+    fieldState: titleState,
+  } = useController({ control, name: 'title' });
   const { field: timeSig } = useController({ control, name: 'timeSig' });
   const { field: bpm } = useController({ control, name: 'bpm' });
   const { field: subdivision } = useController({ control, name: 'defaultSubdivision' });
@@ -59,6 +62,7 @@ export function ChartSettingsForm({
     <>
       <SheetBody>
         <TextField
+          ref={titleRef}
           isInSheet
           label="Title"
           placeholder="Name your groove"

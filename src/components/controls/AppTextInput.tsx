@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useServices } from '@/src/context/services-context';
@@ -7,6 +7,7 @@ import { colors, sizes, spacing, typography } from '@/src/theme';
 import { MAX_FONT_SCALE } from './AppText';
 
 export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   /** Keeps the surrounding sheet above the keyboard. */
   isInSheet?: boolean;
 }

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/src/hooks/useKeyboardHeight';
-import { colors, durationsMs, radii, spacing } from '@/src/theme';
+import { colors, fadeIn, radii, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,9 +24,9 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   return (
     <Overlay isOpen onClose={onClose}>
       <Animated.View
-        entering={FadeIn.duration(durationsMs.fade)}
         style={[
           styles.backdrop,
+          fadeIn,
           { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, keyboardHeight) },
         ]}
       >

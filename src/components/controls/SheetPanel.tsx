@@ -44,7 +44,7 @@ export function SheetPanel({
   return (
     <>
       <Animated.View style={[styles.backdrop, backdropStyle]}>
-        <Pressable aria-hidden onPressOut={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

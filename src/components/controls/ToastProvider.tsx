@@ -6,11 +6,11 @@ import {
   type ReactElement,
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
-import { colors, durationsMs, radii, sizes, spacing } from '@/src/theme';
+import { colors, fadeIn, radii, sizes, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 
@@ -41,11 +41,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {toast && (
         <View style={[styles.container, { top: insets.top + sizes.header + spacing.sm }]}>
-          <Animated.View
-            role="status"
-            entering={FadeIn.duration(durationsMs.fade)}
-            style={styles.toast}
-          >
+          <Animated.View role="status" style={[styles.toast, fadeIn]}>
             <AppText variant="description">{toast.message}</AppText>
           </Animated.View>
         </View>

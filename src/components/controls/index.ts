@@ -22,6 +22,7 @@ export { Sheet } from './Sheet';
 export { SheetBody } from './SheetBody';
 export { SheetAction, SheetHeader } from './SheetHeader';
 export { Stepper } from './Stepper';
+export { StepperRow } from './StepperRow';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { ToastProvider, useToast } from './ToastProvider';

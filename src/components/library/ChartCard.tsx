@@ -7,12 +7,14 @@ import { formatRelativeTime } from '@/src/components/relative-time';
 import { NotationThumbnail } from '@/src/components/staff/NotationThumbnail';
 import { useSync } from '@/src/context/sync-context';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { getSyncBadge, type ChartSummary } from '@/src/storage/chart-summary';
 import { colors, radii, spacing } from '@/src/theme';
 
 import { SYNC_ERROR_MESSAGES } from './messages';
 import { SYNC_BADGES, SyncBadge } from './SyncBadge';
 
+const TABLET_THUMBNAIL_HEIGHT = 84;
 const ACCESSIBILITY_ACTIONS = [{ name: 'showActions', label: 'Duplicate, rename or delete' }];
 
 interface ChartCardProps {
@@ -23,6 +25,7 @@ interface ChartCardProps {
 
 export function ChartCard({ summary, onOpen, onShowActions }: ChartCardProps): ReactElement {
   const syncState = useSync((state) => getSyncBadge(summary, state.account?.userId));
+  const { isTablet } = useScreenLayout();
   const editedAt = formatRelativeTime(summary.updatedAt, useCurrentTime());
   const facts = [
     summary.timeSig,
@@ -54,7 +57,10 @@ export function ChartCard({ summary, onOpen, onShowActions }: ChartCardProps): R
         </AppText>
         <SyncBadge syncState={syncState} />
       </View>
-      <NotationThumbnail content={summary.preview} />
+      <NotationThumbnail
+        content={summary.preview}
+        height={isTablet ? TABLET_THUMBNAIL_HEIGHT : undefined}
+      />
       <View style={styles.factRow}>
         <AppText variant="metadata" color="textSecondary">
           {facts.join(' · ')}

@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { UnreadableChart } from '@/src/storage/chart-record';
 import type { ChartSummary } from '@/src/storage/chart-summary';
-import { spacing } from '@/src/theme';
 
+import { cardGridStyles, useColumnCount } from './card-grid';
 import { ChartCard } from './ChartCard';
 import { UnreadableCard } from './UnreadableCard';
-
-const MIN_COLUMN_WIDTH = 360;
-const CARD_GAP = 10;
 
 export type LibraryItem = ChartSummary | UnreadableChart;
 
@@ -22,14 +19,14 @@ interface ChartListProps {
 }
 
 export function ChartList({ items, onOpen, onShowActions, onRetry }: ChartListProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const columnCount = useColumnCount();
   return (
     <FlashList
       data={items}
-      numColumns={Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH))}
+      numColumns={columnCount}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
-        <View style={styles.cell}>
+        <View style={cardGridStyles.cell}>
           {'cause' in item ? (
             <UnreadableCard chart={item} onRetry={onRetry} />
           ) : (
@@ -41,12 +38,7 @@ export function ChartList({ items, onOpen, onShowActions, onRetry }: ChartListPr
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={cardGridStyles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - CARD_GAP / 2, paddingBottom: spacing.sm },
-  cell: { flexGrow: 1, padding: CARD_GAP / 2 },
-});

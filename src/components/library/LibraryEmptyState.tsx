@@ -6,6 +6,7 @@ import type { ChartContent } from '@/src/chart/model';
 import { parseNoteRows } from '@/src/chart/row-notation';
 import { EmptyState } from '@/src/components/controls';
 import { NotationThumbnail } from '@/src/components/staff/NotationThumbnail';
+import { spacing } from '@/src/theme';
 
 const ROCK_BEAT: ChartContent = {
   title: 'Rock beat',
@@ -39,5 +40,5 @@ export function LibraryEmptyState({ children }: PropsWithChildren): ReactElement
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 300, maxWidth: '100%' },
+  illustration: { width: 300, maxWidth: '100%', marginBottom: spacing.md },
 });

@@ -1,17 +1,27 @@
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/src/theme';
+import { colors, radii } from '@/src/theme';
 
-const CARD_OPACITIES = [1, 0.7, 0.4];
+import { cardGridStyles, useColumnCount } from './card-grid';
+
+const ROW_OPACITIES = [1, 0.7, 0.4];
 
 export function LibrarySkeleton(): ReactElement {
+  const columnCount = useColumnCount();
   return (
-    <View accessible role="progressbar" aria-label="Loading charts" style={styles.list}>
-      {CARD_OPACITIES.map((opacity) => (
-        <View key={opacity} style={[styles.card, { opacity }]}>
-          <View style={[styles.line, styles.titleLine]} />
-          <View style={styles.line} />
+    <View accessible role="progressbar" aria-label="Loading charts" style={cardGridStyles.content}>
+      {ROW_OPACITIES.map((opacity) => (
+        <View key={opacity} style={[styles.row, { opacity }]}>
+          {range(columnCount).map((columnIndex) => (
+            <View key={columnIndex} style={cardGridStyles.cell}>
+              <View style={styles.card}>
+                <View style={[styles.line, styles.titleLine]} />
+                <View style={styles.line} />
+              </View>
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -19,7 +29,7 @@ export function LibrarySkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row' },
   card: {
     height: 120,
     justifyContent: 'space-between',
