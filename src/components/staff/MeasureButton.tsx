@@ -1,24 +1,21 @@
-import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type LayoutRectangle,
-} from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { colors, radii } from '@/src/theme';
+
+import type { PageTurnProps } from './usePageTurn';
 
 interface MeasureButtonProps extends LayoutRectangle {
   measureIndex: number;
   isSelected: boolean;
   onSelect?: (measureIndex: number) => void;
-  /** Takes the place of `onSelect`. */
-  onPageTap?: (event: GestureResponderEvent) => void;
   onLongPress?: (measureIndex: number) => void;
+  /** Overrides `onSelect`. */
+  pageTurnProps?: PageTurnProps;
 }
 
 /** The touch area and accessibility node of a measure; shapes on a Skia canvas have neither. */
-export function MeasureButton({
+export const MeasureButton = memo(function MeasureButton({
   x,
   y,
   width,
@@ -26,24 +23,25 @@ export function MeasureButton({
   measureIndex,
   isSelected,
   onSelect,
-  onPageTap,
   onLongPress,
+  pageTurnProps,
 }: MeasureButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={`Measure ${measureIndex + 1}`}
       aria-selected={isSelected}
-      onPress={onPageTap ?? (() => onSelect?.(measureIndex))}
+      onPress={() => onSelect?.(measureIndex)}
       onLongPress={onLongPress && (() => onLongPress(measureIndex))}
+      {...pageTurnProps}
       style={({ pressed }) => [
         styles.button,
         { left: x, top: y, width, height },
-        pressed && !onPageTap && styles.pressed,
+        pressed && !pageTurnProps && styles.pressed,
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', borderRadius: radii.segment },

@@ -40,7 +40,12 @@ export function NotationThumbnail({
     });
 
   return (
-    <View aria-hidden onLayout={handleLayout} style={[styles.thumbnail, { height }]}>
+    <View
+      testID="thumbnail"
+      aria-hidden
+      onLayout={handleLayout}
+      style={[styles.thumbnail, { height }]}
+    >
       {thumbnail?.measures
         .filter(({ measureIndex }) => highlightedMeasureIndexes?.includes(measureIndex))
         .map(({ measureIndex, left, right }) => (

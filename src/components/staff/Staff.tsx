@@ -1,27 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { isInRange, type MeasureRange } from '@/src/chart/measure-range';
 import type { ChartContent } from '@/src/chart/model';
-import { layoutScreen } from '@/src/engraving/screen-layout';
 import { useLayoutSize, type Size } from '@/src/hooks/useLayoutSize';
 import type { Playhead } from '@/src/playback/player';
 import { colors } from '@/src/theme';
 
 import { MeasureButton } from './MeasureButton';
-import { getStaffGeometry, listDistinctFrames, STAFF_MARGIN } from './staff-geometry';
+import { getStaffGeometry, listDistinctFrames } from './staff-geometry';
 import { StaffCanvas } from './StaffCanvas';
-import { SCROLL_STEP, useStaffScroll } from './useStaffScroll';
-
-const DEFAULT_STAFF_SPACE = 5.6;
-/** A tap within this fraction of the width, from the left, turns the page back. */
-const PREVIOUS_PAGE_FRACTION = 0.25;
+import { useAutoScroll } from './useAutoScroll';
+import { usePageTurn } from './usePageTurn';
+import { useStaffLayout } from './useStaffLayout';
+import { useStaffScroll } from './useStaffScroll';
 
 interface StaffProps {
   content: ChartContent;
-  /** Points between two staff lines. */
+  /** Points between two staff lines. By default it suits the size of the viewport. */
   staffSpace?: number;
   isCompact?: boolean;
   /** A tap turns the page instead of selecting. */
@@ -45,7 +43,7 @@ export function Staff(props: StaffProps): ReactElement {
 
 function StaffViewport({
   content,
-  staffSpace = DEFAULT_STAFF_SPACE,
+  staffSpace,
   isCompact = false,
   isPageTurning = false,
   selection,
@@ -63,49 +61,31 @@ function StaffViewport({
   );
 
   const isEditing = onSelectMeasure !== undefined;
-  const layout = layoutScreen(content, {
-    width: (size.width - 2 * STAFF_MARGIN) / staffSpace,
-    isCompact,
-    isEditing,
-  });
-  const { scrollRef, handleScroll, scrollY, steppedScrollY, turnPage } = useStaffScroll({
+  const layout = useStaffLayout(content, { size, staffSpace, isCompact, isEditing });
+  const scroll = useStaffScroll(layout.staffSpace, size.height);
+  const pageTurnProps = usePageTurn(scroll, layout);
+  useAutoScroll(scroll, {
     content,
     layout,
-    staffSpace,
-    viewportHeight: size.height,
     selection,
     playingMeasureIndex,
     isReading: isPageTurning,
   });
-  const geometry = getStaffGeometry(
-    layout,
-    staffSpace,
-    steppedScrollY - SCROLL_STEP,
-    steppedScrollY + size.height + 2 * SCROLL_STEP,
-  );
-
-  function handlePageTap(event: GestureResponderEvent): void {
-    turnPage(event.nativeEvent.pageX < size.width * PREVIOUS_PAGE_FRACTION ? 'previous' : 'next');
-  }
+  const geometry = getStaffGeometry(layout, scroll.drawnTop, scroll.drawnBottom);
 
   return (
     <>
       <StaffCanvas
         geometry={geometry}
-        staffSpace={staffSpace}
-        scrollY={scrollY}
+        staffSpace={layout.staffSpace}
+        scrollY={scroll.scrollY}
         selection={selection}
         playhead={playingMeasureIndex === undefined ? undefined : playhead}
       />
-      <Animated.ScrollView
-        ref={scrollRef}
-        onScroll={handleScroll}
-        scrollEventThrottle={16}
-        indicatorStyle="white"
-      >
-        <View style={{ height: Math.max(layout.height * staffSpace, size.height) }}>
+      <Animated.ScrollView {...scroll.scrollViewProps} indicatorStyle="white">
+        <View style={{ height: Math.max(layout.height * layout.staffSpace, size.height) }}>
           {isPageTurning && (
-            <Pressable aria-hidden onPress={handlePageTap} style={StyleSheet.absoluteFill} />
+            <Pressable aria-hidden {...pageTurnProps} style={StyleSheet.absoluteFill} />
           )}
           {(isEditing || isPageTurning) &&
             listDistinctFrames(geometry.frames).map(({ measureIndex, rect }) => (
@@ -115,8 +95,8 @@ function StaffViewport({
                 measureIndex={measureIndex}
                 isSelected={selection !== undefined && isInRange(selection, measureIndex)}
                 onSelect={onSelectMeasure}
-                onPageTap={isPageTurning ? handlePageTap : undefined}
                 onLongPress={onLongPressMeasure}
+                pageTurnProps={isPageTurning ? pageTurnProps : undefined}
               />
             ))}
         </View>

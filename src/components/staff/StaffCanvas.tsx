@@ -1,4 +1,4 @@
-import { Canvas, Group, Picture, RoundedRect } from '@shopify/react-native-skia';
+import { Canvas, Group, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
@@ -8,9 +8,9 @@ import type { Playhead } from '@/src/playback/player';
 import { colors, radii } from '@/src/theme';
 
 import { PlayheadHighlight } from './PlayheadHighlight';
-import { listDistinctFrames, STAFF_MARGIN, type StaffGeometry } from './staff-geometry';
-import { getSystemPicture } from './system-picture';
-import { useNotationFonts } from './useNotationFonts';
+import { listDistinctFrames, type StaffGeometry } from './staff-geometry';
+import { SystemPicture } from './SystemPicture';
+import { useParagraphBuilder } from './useParagraphBuilder';
 
 interface StaffCanvasProps {
   geometry: StaffGeometry;
@@ -28,7 +28,7 @@ export function StaffCanvas({
   selection,
   playhead,
 }: StaffCanvasProps): ReactElement {
-  const fonts = useNotationFonts();
+  const paragraphBuilder = useParagraphBuilder();
   const scrollTransform = useDerivedValue(() => [{ translateY: -scrollY.get() }]);
   const selectedFrames = listDistinctFrames(
     geometry.frames.filter(({ measureIndex }) => selection && isInRange(selection, measureIndex)),
@@ -43,14 +43,13 @@ export function StaffCanvas({
         {playhead && (
           <PlayheadHighlight playhead={playhead} frames={geometry.frames} staffSpace={staffSpace} />
         )}
-        {fonts &&
-          geometry.systems.map(({ systemIndex, items, staffY, scale }) => (
-            <Group
-              key={systemIndex}
-              transform={[{ translateX: STAFF_MARGIN }, { translateY: staffY }, { scale }]}
-            >
-              <Picture picture={getSystemPicture(items, fonts)} />
-            </Group>
+        {paragraphBuilder &&
+          geometry.systems.map((system) => (
+            <SystemPicture
+              key={system.systemIndex}
+              {...system}
+              paragraphBuilder={paragraphBuilder}
+            />
           ))}
       </Group>
     </Canvas>

@@ -36,6 +36,12 @@ export function getFollowOffset(
   return systems[findSystemIndex(visibleRepeat?.startIndex ?? measureIndex)].y;
 }
 
+/** Returns the first measure of the first system that is mostly below `offset`. */
+export function getTopMeasureIndex(systems: ScreenLayout['systems'], offset: number): number {
+  const topSystem = systems.find(({ y, height }) => y + height / 2 >= offset) ?? systems.at(-1);
+  return topSystem?.startMeasureIndex ?? 0;
+}
+
 /** Returns the offset of the adjacent page, which starts on a system and skips none. */
 export function getPageTurnOffset(
   systems: readonly Extent[],

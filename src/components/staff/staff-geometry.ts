@@ -2,10 +2,8 @@ import { uniqBy } from 'es-toolkit';
 
 import type { DisplayItem } from '@/src/engraving/display-list';
 import { PATH_UNITS_PER_SPACE } from '@/src/engraving/path-data';
-import type { ScreenLayout } from '@/src/engraving/screen-layout';
 
-/** Points between the viewport's sides and the staff. */
-export const STAFF_MARGIN = 10;
+import { STAFF_MARGIN, type StaffLayout } from './staff-layout';
 
 /** Staff spaces of a measure's frame above the top line: stems and accents, but no section name. */
 const FRAME_ASCENT = 7;
@@ -33,12 +31,8 @@ export interface StaffGeometry {
 }
 
 /** Engraves only the systems that intersect the vertical range from `top` to `bottom`. */
-export function getStaffGeometry(
-  layout: ScreenLayout,
-  staffSpace: number,
-  top: number,
-  bottom: number,
-): StaffGeometry {
+export function getStaffGeometry(layout: StaffLayout, top: number, bottom: number): StaffGeometry {
+  const { staffSpace } = layout;
   const geometry: StaffGeometry = { systems: [], frames: [] };
   for (let systemIndex = 0; systemIndex < layout.systems.length; systemIndex++) {
     const y = layout.systems[systemIndex].y * staffSpace;

@@ -1,4 +1,9 @@
-import { getFollowOffset, getPageTurnOffset, getRevealOffset } from '../scroll-offsets';
+import {
+  getFollowOffset,
+  getPageTurnOffset,
+  getRevealOffset,
+  getTopMeasureIndex,
+} from '../scroll-offsets';
 
 const SYSTEMS = [0, 15, 30, 45, 60].map((y) => ({ y, height: 15 }));
 
@@ -26,6 +31,17 @@ describe('getFollowOffset', () => {
 
   it('scrolls through a repeat that would hide the system after it', () => {
     expect(getFollowOffset(layout, repeats, 2, 40)).toBe(30);
+  });
+});
+
+describe('getTopMeasureIndex', () => {
+  const systems = SYSTEMS.map((system, index) => ({ ...system, startMeasureIndex: 2 * index }));
+
+  it.each([
+    ['counts a system whose top edge is cut off', 17, 2],
+    ['skips a system that is mostly cut off', 28, 4],
+  ])('%s', (_name, offset, expectedIndex) => {
+    expect(getTopMeasureIndex(systems, offset)).toBe(expectedIndex);
   });
 });
 
