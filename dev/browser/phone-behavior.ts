@@ -34,6 +34,8 @@ function preventClippedViewScrolling(): void {
     'scroll',
     ({ target }) => {
       if (!(target instanceof Element) || getComputedStyle(target).overflow !== 'hidden') return;
+      // A list scrolls itself while one of its rows is dragged.
+      if (target.matches('[role=list]')) return;
       if (target.closest(OVERLAY_SELECTOR) || target.querySelector(OVERLAY_SELECTOR))
         target.scrollTop = 0;
     },

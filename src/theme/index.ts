@@ -1,4 +1,4 @@
 export { colors, type ColorName } from './colors';
 export { fontAssets, fonts } from './fonts';
-export { durationsMs, fadeIn, opacities, radii, sizes, spacing } from './metrics';
+export { durationsMs, fadeIn, maxFontScales, opacities, radii, sizes, spacing } from './metrics';
 export { typography, type TextVariant } from './typography';

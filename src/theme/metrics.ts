@@ -15,6 +15,9 @@ export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const durationsMs = { fade: 150, sheet: 220 } as const;
 
+/** Limits on the system font size. `bar` is for headers and other rows that cannot wrap. */
+export const maxFontScales = { text: 2, bar: 1.3 } as const;
+
 /** A style for Reanimated views. Unlike an entering animation, it lets a child take focus at once. */
 export const fadeIn = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { TimeSig } from '@/src/chart/model';
 import { ADDITIONAL_TIME_SIGS, COMMON_TIME_SIGS } from '@/src/chart/time-signatures';
 import { AppText, SegmentedControl, type Segment } from '@/src/components/controls';
-import { colors, opacities, radii, sizes } from '@/src/theme';
+import { colors, maxFontScales, opacities, radii, sizes } from '@/src/theme';
 
 interface TimeSigPickerProps {
   value: TimeSig | undefined;
@@ -37,7 +37,7 @@ export function TimeSigPicker({ value, onChange }: TimeSigPickerProps): ReactEle
             onPress={() => setIsExpanded(true)}
             style={({ pressed }) => [styles.more, pressed && styles.pressed]}
           >
-            <AppText variant="chip" color="accent" maxFontSizeMultiplier={1.3}>
+            <AppText variant="chip" color="accent" maxFontSizeMultiplier={maxFontScales.bar}>
               More
             </AppText>
           </Pressable>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { colors, typography, type ColorName, type TextVariant } from '@/src/theme';
-
-export const MAX_FONT_SCALE = 2;
+import { colors, maxFontScales, typography, type ColorName, type TextVariant } from '@/src/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,7 +16,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.text}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -2,9 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useServices } from '@/src/context/services-context';
-import { colors, sizes, spacing, typography } from '@/src/theme';
-
-import { MAX_FONT_SCALE } from './AppText';
+import { colors, maxFontScales, sizes, spacing, typography } from '@/src/theme';
 
 export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -26,7 +24,7 @@ export function AppTextInput({
       disableFullscreenUI
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accentPressed}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.text}
       style={[styles.input, style]}
       {...inputProps}
     />

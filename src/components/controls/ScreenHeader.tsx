@@ -3,12 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '@/src/theme';
+import { colors, maxFontScales, sizes, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
@@ -37,7 +35,7 @@ export function ScreenHeader({
           role="heading"
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.bar}
         >
           {title}
         </AppText>
@@ -46,7 +44,7 @@ export function ScreenHeader({
             variant="metadata"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.bar}
             style={styles.subtitle}
           >
             {subtitle}

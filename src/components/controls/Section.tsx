@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/src/theme';
 
@@ -7,12 +7,13 @@ import { AppText } from './AppText';
 
 interface SectionProps extends PropsWithChildren {
   label: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A small upper-case label above a group of controls. */
-export function Section({ label, children }: SectionProps): ReactElement {
+export function Section({ label, style, children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>

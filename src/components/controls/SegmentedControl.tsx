@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { playSelectionHaptic } from '@/src/services/haptics';
-import { colors, opacities, radii, sizes } from '@/src/theme';
+import { colors, maxFontScales, opacities, radii, sizes } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { useToast } from './ToastProvider';
@@ -67,6 +67,7 @@ export function SegmentedControl<Value>({
                   variant={textVariant}
                   color={isSelected ? 'onAccent' : 'textSecondary'}
                   numberOfLines={1}
+                  maxFontSizeMultiplier={maxFontScales.bar}
                   adjustsFontSizeToFit
                 >
                   {segment.label}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, opacities, sizes, spacing } from '@/src/theme';
+import { colors, maxFontScales, opacities, sizes, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 
@@ -15,7 +15,13 @@ export function SheetHeader({ title, leading, trailing }: SheetHeaderProps): Rea
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
-      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
@@ -42,6 +48,7 @@ export function SheetAction({ label, onPress, isPrimary = false }: SheetActionPr
         variant={isPrimary ? 'heading' : 'input'}
         color="accent"
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.bar}
         adjustsFontSizeToFit
       >
         {label}

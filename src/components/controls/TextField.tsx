@@ -28,10 +28,11 @@ export function TextField({
   const length = countCodePoints(inputProps.value.trim());
 
   return (
-    <Section label={label}>
+    <Section label={label} style={inputProps.multiline && styles.growing}>
       <View
         style={[
           styles.field,
+          inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
         ]}
@@ -74,6 +75,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.card,
   },
+  growing: { flexGrow: 1 },
+  // The explicit height keeps the field from being sized by its text.
+  multiline: { height: 84, flexGrow: 1, alignItems: 'stretch' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
 });

@@ -27,7 +27,7 @@ export function LibraryEmptyState({ children }: PropsWithChildren): ReactElement
   return (
     <EmptyState
       title="No charts yet"
-      message={'Tap in a groove, hear it back\nand share it as a PDF.'}
+      message="Tap in a groove, see it as notation, hear it back and share it as a PDF."
       illustration={
         <View style={styles.illustration}>
           <NotationThumbnail content={ROCK_BEAT} height={110} color="accent" />

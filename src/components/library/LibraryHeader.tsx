@@ -5,13 +5,13 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '@/src/components/controls';
-import { spacing } from '@/src/theme';
+import { maxFontScales, spacing } from '@/src/theme';
 
 /** `children` fill the space between the title and the icons. */
 export function LibraryHeader({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={maxFontScales.bar}>
         Charts
       </AppText>
       <View style={styles.middle}>{children}</View>
