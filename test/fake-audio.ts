@@ -20,6 +20,7 @@ export interface FakeAudio extends AudioService {
   startedSources: StartedSource[];
   /** While true, samples fail to load and the context fails to resume. */
   isFailing: boolean;
+  listSampleNames(): string[];
   emitInterruption(): void;
 }
 
@@ -84,6 +85,9 @@ export function createFakeAudio(): FakeAudio {
       },
     },
     getContext: () => audio.context,
+    async closeContext() {
+      audio.context.state = 'suspended';
+    },
     async loadSample(sampleName) {
       throwIfFailing();
       return createBuffer(sampleName, SAMPLE_DURATION_SECONDS);
@@ -92,6 +96,7 @@ export function createFakeAudio(): FakeAudio {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    listSampleNames: () => audio.startedSources.map((source) => source.sampleName),
     emitInterruption: () => listeners.forEach((listener) => listener()),
   };
   return audio;

@@ -39,7 +39,7 @@ export function PlayerProvider({ children }: PropsWithChildren): ReactElement {
     };
   }, [audio, player]);
 
-  useEffect(() => (isPlaying ? acquireWakeLock('playback') : undefined), [isPlaying]);
+  useEffect(() => (isPlaying ? acquireWakeLock() : undefined), [isPlaying]);
 
   return <PlayerContext value={player}>{children}</PlayerContext>;
 }

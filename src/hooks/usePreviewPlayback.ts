@@ -15,7 +15,7 @@ export function usePreviewPlayback(sourceKey: string): PreviewPlayback {
   const isPlaying = isRunning(usePlaybackStatus(sourceKey));
 
   useEffect(() => {
-    player.preloadSamples();
+    player.prepareAudio();
     return () => player.stop(sourceKey);
   }, [player, sourceKey]);
 

@@ -37,6 +37,8 @@ export interface AudioContext {
 export interface AudioOutput {
   /** Returns the app's single context, which the first call creates. */
   getContext(): AudioContext;
+  /** The next `getContext` creates another at the same sample rate, so samples stay valid. */
+  closeContext(): Promise<void>;
   /** Decodes a bundled sample, such as "kick-hard-1", at the context's sample rate. */
   loadSample(sampleName: string): Promise<SampleBuffer>;
 }

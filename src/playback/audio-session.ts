@@ -1,16 +1,15 @@
-import { debounce, noop } from 'es-toolkit';
+import { debounce, limitAsync, noop } from 'es-toolkit';
 
+import { startDriver } from './audio-driver';
 import type { AudioOutput } from './audio-output';
-import { loadSampleBank } from './sample-bank';
+import { loadSampleBank, type SampleBank } from './sample-bank';
 import { createSampler, type Sampler } from './sampler';
 
 /** A running context drains the battery even when silent; a suspended one delays the next sound. */
-const IDLE_TIMEOUT_MS = 60_000;
+export const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** Owns the sampler and decides when the audio context runs. */
 export interface AudioSession {
-  /** Starts decoding the samples. A failure is retried, and reported, by `activate`. */
-  preloadSamples(): void;
   /**
    * Calls `onReady` once sound can be scheduled. On a running context the call is synchronous, so
    * the sound of a tap does not wait for the render that the tap causes.
@@ -24,39 +23,54 @@ export interface AudioSession {
 }
 
 export function createAudioSession(output: AudioOutput): AudioSession {
-  let sampler: Sampler | undefined;
-  let samplerPromise: Promise<Sampler> | undefined;
   let isActive = false;
+  let bank: SampleBank | undefined;
+  /** Defined from the start of the driver until the context is suspended. */
+  let sampler: Sampler | undefined;
   const suspendAfterTimeout = debounce(suspend, IDLE_TIMEOUT_MS);
 
-  function loadSampler(): Promise<Sampler> {
-    samplerPromise ??= loadSampleBank(output).then(
-      (bank) => (sampler = createSampler(output.getContext(), bank)),
-      (error: unknown) => {
-        samplerPromise = undefined;
-        throw error;
-      },
-    );
-    return samplerPromise;
+  // One transition at a time: native calls run on a thread pool in any order, and a second `resume`
+  // while an Android stream is starting silences that stream permanently.
+  const updateDriver = limitAsync(() => (isActive ? startSampler() : suspendContext()), 1);
+
+  function getRunningSampler(): Sampler | undefined {
+    return sampler && output.getContext().state === 'running' ? sampler : undefined;
+  }
+
+  async function startSampler(): Promise<void> {
+    try {
+      bank ??= await loadSampleBank(output);
+      if (!isActive || getRunningSampler()) return;
+      sampler?.stopAll();
+      sampler = undefined;
+      sampler = createSampler(await startDriver(output), bank);
+    } catch (error) {
+      // Activations that are already queued then fail without another attempt.
+      isActive = false;
+      throw error;
+    }
+  }
+
+  async function suspendContext(): Promise<void> {
+    if (!sampler) return;
+    sampler = undefined;
+    await output.getContext().suspend();
   }
 
   function suspend(): void {
     suspendAfterTimeout.cancel();
-    if (!isActive) return;
     isActive = false;
     sampler?.stopAll();
-    output.getContext().suspend().catch(noop);
+    updateDriver().catch(noop);
   }
 
   return {
-    preloadSamples: () => void loadSampler().catch(noop),
     async activate(onReady) {
       suspendAfterTimeout.cancel();
-      const context = output.getContext();
-      if (isActive && sampler && context.state === 'running') return onReady(sampler);
       isActive = true;
-      const [loadedSampler] = await Promise.all([loadSampler(), context.resume()]);
-      onReady(loadedSampler);
+      if (!getRunningSampler()) await updateDriver();
+      if (!sampler) throw new Error('The audio session became inactive before its driver started');
+      onReady(sampler);
     },
     markIdle() {
       if (isActive) suspendAfterTimeout();

@@ -1,13 +1,11 @@
-import type { MeasureRange } from '@/src/chart/measure-range';
+import { getChartRange, type MeasureRange } from '@/src/chart/measure-range';
 import { getMeasureAt } from '@/src/chart/measures';
 import type { ChartContent } from '@/src/chart/model';
 import { getMeasureGrid } from '@/src/chart/slot-grid';
 
-import { findNextMeasure, type RepeatPasses } from './measure-order';
+import { findNextMeasure, NO_REPEAT_PASSES } from './measure-order';
 import { buildCountInSlot, buildSlot, type PlayedSlot, type SlotStart } from './played-slot';
 import { getPracticeBpm, type PracticeTempo } from './practice-tempo';
-
-export type { PlayedSlot } from './played-slot';
 
 /** Fixed when playback starts. */
 export interface StartOptions {
@@ -31,7 +29,6 @@ interface MeasureReference {
 export interface Cursor extends SlotStart {
   measure: MeasureReference;
   loopStart: MeasureReference;
-  repeatPasses: RepeatPasses;
   remainingCountInBars: number;
   trainerPassCount: number;
 }
@@ -46,7 +43,7 @@ export function createCursor(content: ChartContent, options: StartOptions): Curs
   return {
     measure,
     loopStart: measure,
-    repeatPasses: {},
+    repeatPasses: NO_REPEAT_PASSES,
     remainingCountInBars: options.countInBars,
     trainerPassCount: 0,
     tick: 0,
@@ -121,7 +118,7 @@ function advanceMeasure(
   const next = findNextMeasure(
     content,
     { measureIndex: cursor.measure.index, repeatPasses: cursor.repeatPasses },
-    loopRange ?? { startIndex: 0, endIndex: content.measureOrder.length - 1 },
+    loopRange ?? getChartRange(content),
   );
   if (next) {
     const measure = createReference(content, next.measureIndex);
@@ -134,7 +131,7 @@ function advanceMeasure(
     measure: loopRange
       ? createReference(content, loopRange.startIndex)
       : resolveReference(content, cursor.loopStart),
-    repeatPasses: {},
+    repeatPasses: NO_REPEAT_PASSES,
     passIndex: cursor.passIndex + 1,
     trainerPassCount: trainer ? cursor.trainerPassCount + 1 : 0,
   };

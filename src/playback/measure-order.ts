@@ -9,12 +9,23 @@ import { cacheByContent } from './content-cache';
 /** Completed passes of each repeat in progress, by the id of its last measure. */
 export type RepeatPasses = Readonly<Partial<Record<string, number>>>;
 
+/** One shared object, so that restarting a loop is no change of state. */
+export const NO_REPEAT_PASSES: RepeatPasses = {};
+
 export interface OrderPosition {
   measureIndex: number;
   repeatPasses: RepeatPasses;
 }
 
-const getRepeats = cacheByContent(listRepeats);
+export const getRepeats = cacheByContent(listRepeats);
+
+export function countCompletedPasses(
+  content: ChartContent,
+  repeat: Repeat,
+  repeatPasses: RepeatPasses,
+): number {
+  return repeatPasses[content.measureOrder[repeat.endIndex]] ?? 0;
+}
 
 /**
  * Returns the measure that is played after `position`, or undefined after the end of `range`.
@@ -30,7 +41,8 @@ export function findNextMeasure(
   let measureIndex = position.measureIndex + 1;
 
   const getEndId = (repeat: Repeat): string => content.measureOrder[repeat.endIndex];
-  const getPassNumber = (repeat: Repeat): number => (repeatPasses[getEndId(repeat)] ?? 0) + 1;
+  const getPassNumber = (repeat: Repeat): number =>
+    countCompletedPasses(content, repeat, repeatPasses) + 1;
 
   const endedRepeat = repeats.find((repeat) => repeat.endIndex === position.measureIndex);
   if (endedRepeat && getPassNumber(endedRepeat) < endedRepeat.count) {

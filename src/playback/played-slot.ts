@@ -7,6 +7,7 @@ import { getMeasureTimeSig } from '@/src/chart/time-signatures';
 import { spellMeasure } from '@/src/engraving/rhythm';
 
 import { getHairpinFactor } from './hairpin-factor';
+import type { RepeatPasses } from './measure-order';
 import { listNoteHits, VELOCITIES, type Hit } from './note-hits';
 import { applySwing, getSecondsPerTick, getSlotSwing } from './timing';
 
@@ -23,6 +24,7 @@ interface PlaybackPosition {
   passIndex: number;
   /** Completed measures, without the count-in. */
   playedMeasureCount: number;
+  repeatPasses: RepeatPasses;
 }
 
 export interface SlotStart extends PlaybackPosition {
@@ -54,7 +56,7 @@ export interface PlayedSlot extends PlaybackPosition {
 export function buildSlot(
   content: ChartContent,
   measureIndex: number,
-  { tick, timeSeconds, passIndex, playedMeasureCount, lastHitSeconds }: SlotStart,
+  { tick, timeSeconds, passIndex, playedMeasureCount, repeatPasses, lastHitSeconds }: SlotStart,
   bpm: number,
 ): PlayedSlot {
   const measure = getMeasureAt(content, measureIndex);
@@ -93,6 +95,7 @@ export function buildSlot(
     timeSeconds,
     passIndex,
     playedMeasureCount,
+    repeatPasses,
     timeSig: grid.timeSig,
     bpm,
     durationTicks: endTick - tick,
@@ -106,7 +109,7 @@ export function buildSlot(
 export function buildCountInSlot(
   content: ChartContent,
   measureIndex: number,
-  { tick, timeSeconds }: SlotStart,
+  { tick, timeSeconds, repeatPasses }: SlotStart,
   bpm: number,
 ): PlayedSlot {
   const timeSig = getMeasureTimeSig(content, getMeasureAt(content, measureIndex));
@@ -119,6 +122,7 @@ export function buildCountInSlot(
     timeSeconds,
     passIndex: 0,
     playedMeasureCount: 0,
+    repeatPasses,
     timeSig,
     bpm,
     durationTicks,

@@ -4,26 +4,30 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Articulation, Piece } from '@/src/chart/model';
 
+import { DRIVER_TIMEOUT_MS } from './audio-driver';
 import type { AudioOutput } from './audio-output';
 import { createAudioSession } from './audio-session';
+import { NO_REPEAT_PASSES, type RepeatPasses } from './measure-order';
 import { listPreviewHits } from './note-hits';
 import type { PlayedSlot } from './played-slot';
+import type { Sampler } from './sampler';
 import { createScheduler, type PlaybackSource, type Scheduler } from './scheduler';
 
 /** One display frame. The timer only triggers work; every time comes from the audio clock. */
 const TIMER_INTERVAL_MS = 16;
-/** The context reads as suspended while its driver starts, and restarts for another output. */
-const DRIVER_TIMEOUT_MS = 3000;
 
 export type PlaybackStatus = 'stopped' | 'countingIn' | 'playing' | 'failed';
 
-/** Changes at most once per measure or count-in beat, so it can drive React renders. */
+/** Changes only for a measure, a jump or a count-in beat, so it can drive React renders. */
 export interface PlayerState {
   /** Identifies what is playing, or what failed to play. */
   sourceKey: string | null;
   status: PlaybackStatus;
   /** The start measure until the first slot sounds. */
   measureIndex: number | null;
+  /** The target of a repeat, ending or loop, shortly before playback jumps to it. */
+  jumpMeasureIndex: number | null;
+  repeatPasses: RepeatPasses;
   /** Counted from 1. */
   countInBeat: number | null;
   /** The tempo that is heard, after practice speed and the trainer. */
@@ -41,7 +45,8 @@ export interface Player {
   store: StoreApi<PlayerState>;
   /** The sounding slot; null when stopped or counting in. */
   playheadStore: StoreApi<Playhead | null>;
-  preloadSamples(): void;
+  /** Decodes the samples and starts the driver, so that the next sound has no delay. */
+  prepareAudio(): void;
   /** Replaces whatever is playing. A failure sets the status and never rejects. */
   play(sourceKey: string, source: PlaybackSource): Promise<void>;
   /** Stops and clears a failure. With `sourceKey`, any other source is left alone. */
@@ -56,6 +61,8 @@ const STOPPED: PlayerState = {
   sourceKey: null,
   status: 'stopped',
   measureIndex: null,
+  jumpMeasureIndex: null,
+  repeatPasses: NO_REPEAT_PASSES,
   countInBeat: null,
   bpm: null,
 };
@@ -91,13 +98,18 @@ export function createPlayer(output: AudioOutput): Player {
     endPlayback(STOPPED);
   }
 
-  function publishSlot({ measureIndex, slot, tick, bpm, countInBeat }: PlayedSlot): void {
+  function publishSlot(
+    { measureIndex, slot, tick, repeatPasses, bpm, countInBeat }: PlayedSlot,
+    jumpMeasureIndex: number | null = null,
+  ): void {
     const isCountingIn = countInBeat !== undefined;
     setStateIfChanged(playheadStore, isCountingIn ? null : { measureIndex, slot, tick });
     setStateIfChanged<PlayerState>(store, {
       sourceKey: store.getState().sourceKey,
       status: isCountingIn ? 'countingIn' : 'playing',
       measureIndex,
+      jumpMeasureIndex,
+      repeatPasses,
       countInBeat: countInBeat ?? null,
       bpm,
     });
@@ -120,9 +132,9 @@ export function createPlayer(output: AudioOutput): Player {
         return;
       }
       suspendedMs = 0;
-      const { audibleSlot, hasEnded } = scheduler.advance(context.currentTime);
+      const { audibleSlot, jumpMeasureIndex, hasEnded } = scheduler.advance(context.currentTime);
       if (hasEnded) endPlayback(STOPPED);
-      else if (audibleSlot) publishSlot(audibleSlot);
+      else if (audibleSlot) publishSlot(audibleSlot, jumpMeasureIndex);
     }
 
     timer = setInterval(advancePlayback, TIMER_INTERVAL_MS);
@@ -144,24 +156,28 @@ export function createPlayer(output: AudioOutput): Player {
     }
   }
 
-  function previewNote(piece: Piece, articulation: Articulation): void {
+  function activateIfStopped(onReady: (sampler: Sampler) => void): void {
     if (isRunning(store.getState().status)) return;
     const requestId = ++latestRequestId;
     const activation = session.activate((sampler) => {
-      if (requestId !== latestRequestId) return;
-      listPreviewHits(piece, articulation, output.getContext().currentTime).forEach(
-        sampler.playHit,
-      );
+      if (requestId === latestRequestId) onReady(sampler);
     });
     // Editing works without sound; Play is what reports an audio failure.
     activation.catch(noop);
     session.markIdle();
   }
 
+  function previewNote(piece: Piece, articulation: Articulation): void {
+    activateIfStopped((sampler) => {
+      const hits = listPreviewHits(piece, articulation, output.getContext().currentTime);
+      for (const hit of hits) sampler.playHit(hit);
+    });
+  }
+
   return {
     store,
     playheadStore,
-    preloadSamples: session.preloadSamples,
+    prepareAudio: () => activateIfStopped(noop),
     play,
     stop,
     suspend,

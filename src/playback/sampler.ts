@@ -19,6 +19,8 @@ type VoiceGroup = Piece | 'unlimited';
 /** Times are on the audio clock. */
 export interface Sampler {
   playHit(hit: Hit): void;
+  /** For a muted or overdue hit, which makes no sound but still ends a ringing open hi-hat. */
+  skipHit(hit: Hit): void;
   playClick(click: Click): void;
   /** Fades out every sounding voice and cancels the scheduled ones. */
   fadeOutAll(): void;
@@ -53,6 +55,10 @@ export function createSampler(context: AudioContext, bank: SampleBank): Sampler 
     }
   }
 
+  function chokeOpenHiHat({ piece, timeSeconds }: Hit): void {
+    if (HI_HAT_PIECES.includes(piece)) limitVoices('hhOpen', timeSeconds, 0);
+  }
+
   function listVoices(): Voice[] {
     return [...voiceGroups.values()].flat();
   }
@@ -60,11 +66,13 @@ export function createSampler(context: AudioContext, bank: SampleBank): Sampler 
   return {
     playHit(hit) {
       const { piece, timeSeconds } = hit;
-      if (HI_HAT_PIECES.includes(piece)) limitVoices('hhOpen', timeSeconds, 0);
+      chokeOpenHiHat(hit);
       const group = hit.articulation === 'buzz' ? 'unlimited' : piece;
       if (group === piece) limitVoices(piece, timeSeconds, MAX_VOICES_PER_PIECE - 1);
       addVoice(group, bank.selectHitSample(hit), timeSeconds, hit.velocity);
     },
+
+    skipHit: chokeOpenHiHat,
 
     playClick({ timeSeconds, isAccented }) {
       const velocity = isAccented ? VELOCITIES.accent : VELOCITIES.normal;

@@ -10,6 +10,11 @@ import type { Sampler } from './sampler';
 export const START_DELAY_SECONDS = MAX_GRACE_SECONDS + 0.02;
 /** Every hit is scheduled at least 300 ms early, less one timer interval. */
 const LOOK_AHEAD_SECONDS = MAX_GRACE_SECONDS + 0.3;
+/**
+ * A voice costs react-native-audio-api up to 13 events. Its queue holds 1024 between two renders
+ * and drops the rest, so a denser window is spread over several calls of `advance`.
+ */
+export const MAX_VOICES_PER_ADVANCE = 64;
 
 export type LiveOptions = CursorOptions & MixOptions;
 
@@ -22,6 +27,8 @@ export interface PlaybackSource extends StartOptions {
 export interface SchedulerProgress {
   /** The slot that is sounding; undefined before the first. */
   audibleSlot: PlayedSlot | undefined;
+  /** The target of a repeat, ending or loop, from about 350 ms before playback jumps to it. */
+  jumpMeasureIndex: number | undefined;
   hasEnded: boolean;
 }
 
@@ -32,7 +39,7 @@ export interface Scheduler {
 
 export function createScheduler(
   source: PlaybackSource,
-  sampler: Pick<Sampler, 'playHit' | 'playClick'>,
+  sampler: Pick<Sampler, 'playHit' | 'skipHit' | 'playClick'>,
   startSeconds: number,
 ): Scheduler {
   let cursor = {
@@ -42,21 +49,30 @@ export function createScheduler(
   const upcomingSlots: PlayedSlot[] = [];
   let audibleSlot: PlayedSlot | undefined;
 
-  function scheduleSlot(slot: PlayedSlot, options: MixOptions, nowSeconds: number): void {
-    const { hits, clicks } = mixSlot(slot, options);
+  /** Returns the number of voices that it started. */
+  function scheduleSlot(slot: PlayedSlot, options: MixOptions, nowSeconds: number): number {
+    const sounds = mixSlot(slot, options);
     // A source with a past start time plays at once, so overdue sounds would come as one burst.
-    for (const hit of hits) if (hit.timeSeconds >= nowSeconds) sampler.playHit(hit);
-    for (const click of clicks) if (click.timeSeconds >= nowSeconds) sampler.playClick(click);
+    const hits = sounds.hits.filter((hit) => hit.timeSeconds >= nowSeconds);
+    const clicks = sounds.clicks.filter((click) => click.timeSeconds >= nowSeconds);
+    for (const hit of slot.hits) {
+      if (hits.includes(hit)) sampler.playHit(hit);
+      else sampler.skipHit(hit);
+    }
+    for (const click of clicks) sampler.playClick(click);
+    return hits.length + clicks.length;
   }
 
   return {
     advance(nowSeconds) {
       const content = source.getContent();
       const options = source.getOptions();
-      while (cursor.timeSeconds < nowSeconds + LOOK_AHEAD_SECONDS) {
+      const windowEndSeconds = nowSeconds + LOOK_AHEAD_SECONDS;
+      let voiceCount = 0;
+      while (cursor.timeSeconds < windowEndSeconds && voiceCount < MAX_VOICES_PER_ADVANCE) {
         const step = readSlot(content, cursor, options);
         if (!step) break;
-        scheduleSlot(step.slot, options, nowSeconds);
+        voiceCount += scheduleSlot(step.slot, options, nowSeconds);
         upcomingSlots.push(step.slot);
         cursor = step.nextCursor;
       }
@@ -64,7 +80,19 @@ export function createScheduler(
       while (upcomingSlots.length > 0 && upcomingSlots[0].timeSeconds <= nowSeconds) {
         audibleSlot = upcomingSlots.shift();
       }
-      return { audibleSlot, hasEnded: cursor.timeSeconds <= nowSeconds };
+      return {
+        audibleSlot,
+        jumpMeasureIndex: audibleSlot && findJumpTarget(audibleSlot, upcomingSlots),
+        hasEnded: cursor.timeSeconds <= nowSeconds,
+      };
     },
   };
+}
+
+function findJumpTarget(
+  { measureIndex }: PlayedSlot,
+  upcomingSlots: readonly PlayedSlot[],
+): number | undefined {
+  const nextIndex = upcomingSlots.find((slot) => slot.measureIndex !== measureIndex)?.measureIndex;
+  return nextIndex === measureIndex + 1 ? undefined : nextIndex;
 }

@@ -16,14 +16,22 @@ export interface AudioService extends AudioOutput {
 
 export function createDeviceAudio(): AudioService {
   let context: AudioContext | undefined;
+  /** Undefined selects the device's rate. */
+  let sampleRate: number | undefined;
 
   function getContext(): AudioContext {
-    context ??= createContext();
+    context ??= createContext(sampleRate);
     return context;
   }
 
   return {
     getContext,
+    async closeContext() {
+      const closingContext = context;
+      context = undefined;
+      sampleRate ??= closingContext?.sampleRate;
+      await closingContext?.close();
+    },
     async loadSample(sampleName) {
       const asset = await Asset.fromModule(SAMPLE_ASSETS[sampleName]).downloadAsync();
       // Only the context's own decoder resamples to the context's rate.
@@ -33,7 +41,7 @@ export function createDeviceAudio(): AudioService {
   };
 }
 
-function createContext(): AudioContext {
+function createContext(sampleRate: number | undefined): AudioContext {
   // The playback category ignores the silent switch. It must be set before the context exists.
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playback',
@@ -42,7 +50,7 @@ function createContext(): AudioContext {
   });
   // On Android this would take audio focus and stop the music that the user plays along to.
   if (Platform.OS === 'ios') AudioManager.observeAudioInterruptions(true);
-  return new AudioContext();
+  return new AudioContext({ sampleRate });
 }
 
 function subscribeToInterruptions(listener: () => void): () => void {

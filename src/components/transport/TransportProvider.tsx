@@ -46,7 +46,7 @@ export function TransportProvider({
   // A new callback runs the cleanup and stops playback, so its identity must not be left to the compiler.
   useFocusEffect(
     useCallback(() => {
-      player.preloadSamples();
+      player.prepareAudio();
       return () => player.stop(CHART_SOURCE_KEY);
     }, [player]),
   );

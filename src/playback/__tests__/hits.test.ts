@@ -1,6 +1,7 @@
-import { round, sortBy } from 'es-toolkit';
+import { range, round, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { TIME_SIGS } from '@/src/chart/time-signatures';
 import { chartArbitrary, PROPERTY_SEED } from '@/test/chart-arbitraries';
 import { buildChart, buildHairpin } from '@/test/chart-builders';
 
@@ -27,17 +28,36 @@ function listVelocities(chart) {
   return listHits(chart).map((hit) => round(hit.velocity, 3));
 }
 
+const METERS = Object.keys(TIME_SIGS).map((timeSig) => {
+  const [beatCount, beatUnit] = timeSig.split('/').map(Number);
+  return { timeSig, beatCount, beatUnit };
+});
+
+const GRIDS = METERS.flatMap((meter) =>
+  [4, 8, 16, 32].map((subdivision) => ({
+    ...meter,
+    subdivision,
+    slotCount: meter.beatCount * (subdivision / meter.beatUnit),
+  })),
+).filter(({ slotCount }) => Number.isInteger(slotCount));
+
 describe('slot times', () => {
-  it.each([
-    ['4/4', 4, 500],
-    ['4/4', 32, 62.5],
-    ['6/8', 8, 500],
-    ['7/8', 16, 250],
-  ])('in %s at 1/%i and 120 BPM are %d ms apart', (timeSig, subdivision, expectedMs) => {
-    expect(listTimesMs(buildChart([{ snare: 'xx', subdivision }], { timeSig }))).toEqual([
-      0,
-      expectedMs,
-    ]);
+  it.each(GRIDS)(
+    'in $timeSig at 1/$subdivision are multiples of 60 / bpm * (beatUnit / subdivision)',
+    ({ timeSig, beatUnit, subdivision, slotCount }) => {
+      const spec = { subdivision, snare: 'x'.repeat(slotCount) };
+      for (const bpm of [30, 97, 300]) {
+        const slotSeconds = (60 / bpm) * (beatUnit / subdivision);
+        const hits = listHits(buildChart([spec, spec], { timeSig, bpm }));
+        expect(hits.map((hit) => round(hit.timeSeconds / slotSeconds, 9))).toEqual(
+          range(2 * slotCount),
+        );
+      }
+    },
+  );
+
+  it('fill 3 s for a 6/8 measure at 120 BPM', () => {
+    expect(listTimesMs(buildChart([{}, { kick: 'x' }], { timeSig: '6/8' }))).toEqual([3000]);
   });
 
   it('keep the length of the eighth across a change of time signature', () => {
@@ -178,11 +198,7 @@ describe('swing', () => {
 });
 
 describe('count-in', () => {
-  it.each([
-    ['4/4', 1, 4],
-    ['3/4', 2, 6],
-    ['7/8', 1, 7],
-  ])(
+  it.each([...METERS.map(({ timeSig, beatCount }) => [timeSig, 1, beatCount]), ['3/4', 2, 6]])(
     'in %s for %i bars is %i hi-hat clicks on the beat unit',
     (timeSig, countInBars, clickCount) => {
       const hits = listHits(buildChart([{ kick: 'x' }], { timeSig, bpm: 60 }), { countInBars });

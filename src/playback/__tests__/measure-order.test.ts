@@ -5,6 +5,7 @@ import { PROPERTY_SEED } from '@/test/chart-arbitraries';
 import { buildChart } from '@/test/chart-builders';
 
 import { generateSlots } from '../cursor';
+import { barlineSpecsArbitrary } from './support/barline-arbitrary';
 
 const START = { repeatStart: true };
 const END = { repeatEnd: true };
@@ -50,14 +51,8 @@ describe('repeats', () => {
   });
 
   it('plays as many measures as countPlayedMeasures, for any barlines and endings', () => {
-    const specArbitrary = fc.record({
-      repeatStart: fc.boolean(),
-      repeatEnd: fc.boolean(),
-      repeatCount: fc.integer({ min: 2, max: 3 }),
-      ending: fc.constantFrom(undefined, 1, 2),
-    });
     fc.assert(
-      fc.property(fc.array(specArbitrary, { minLength: 1, maxLength: 7 }), (specs) => {
+      fc.property(barlineSpecsArbitrary, (specs) => {
         expect(listMeasureNumbers(specs)).toHaveLength(countPlayedMeasures(buildChart(specs)));
       }),
       { seed: PROPERTY_SEED, numRuns: 500 },

@@ -2,7 +2,7 @@ import { noop, range, round } from 'es-toolkit';
 
 import { buildChart } from '@/test/chart-builders';
 
-import { createScheduler, START_DELAY_SECONDS } from '../scheduler';
+import { createScheduler, MAX_VOICES_PER_ADVANCE, START_DELAY_SECONDS } from '../scheduler';
 
 const TIMER_SECONDS = 0.016;
 const QUARTERS = 'x---x---x---x---';
@@ -36,6 +36,7 @@ function startPlayback(content, options = {}, startOptions = {}) {
     },
     {
       playHit: (hit) => recordTime(hit.piece, hit.timeSeconds),
+      skipHit: noop,
       playClick: (click) =>
         recordTime(click.isAccented ? 'accentedClick' : 'click', click.timeSeconds),
     },
@@ -79,6 +80,23 @@ describe('timing', () => {
     expect(playback.times.kick).toEqual([0, 1.5]);
   });
 
+  it('spreads a very dense window over several calls, and loses no hit', () => {
+    const row = 'f'.repeat(32);
+    const spec = { subdivision: 32, snare: row, tom1: row, tom2: row, tom3: row };
+    const playback = startPlayback(buildChart([spec], { bpm: 300 }));
+    expect(Object.values(playback.times).flat()).toHaveLength(MAX_VOICES_PER_ADVANCE);
+    playback.runUntil(1);
+    expect(Object.values(playback.times).flat()).toHaveLength(4 * 32 * 2);
+  });
+
+  it('reports the target of a repeat shortly before the jump, and not the next measure', () => {
+    const playback = startPlayback(buildChart([{}, { repeatEnd: true }]));
+    const targets = [1.9, 3.5, 3.7, 4.1].map(
+      (seconds) => playback.runUntil(seconds).jumpMeasureIndex,
+    );
+    expect(targets).toEqual([undefined, undefined, 0, undefined]);
+  });
+
   it('drifts by less than a microsecond in 30 minutes of thirty-seconds at 300 BPM', () => {
     const chart = buildChart([{ subdivision: 32, snare: 'x' }], { bpm: 300 });
     const source = {
@@ -88,11 +106,7 @@ describe('timing', () => {
       getOptions: () => ({ loop: true }),
     };
     const hits = [];
-    const scheduler = createScheduler(
-      source,
-      { playHit: (hit) => hits.push(hit), playClick: noop },
-      0,
-    );
+    const scheduler = createScheduler(source, { playHit: (hit) => hits.push(hit) }, 0);
     for (const timeMs of range(0, 1_801_000, 250)) scheduler.advance(timeMs / 1000);
     expect(hits[2250].timeSeconds - hits[0].timeSeconds).toBeCloseTo(1800, 6);
   });

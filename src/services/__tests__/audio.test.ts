@@ -9,7 +9,11 @@ import { createDeviceAudio } from '../audio';
 import { SAMPLE_ASSETS } from '../audio-samples';
 
 jest.mock('react-native-audio-api', () => ({
-  AudioContext: jest.fn(() => ({ decodeAudioData: jest.fn() })),
+  AudioContext: jest.fn(() => ({
+    sampleRate: 48_000,
+    decodeAudioData: jest.fn(),
+    close: jest.fn(),
+  })),
   AudioManager: {
     setAudioSessionOptions: jest.fn(),
     observeAudioInterruptions: jest.fn(),
@@ -41,6 +45,15 @@ it('creates one context, on first use', () => {
   const audio = createDeviceAudio();
   expect(AudioContext).not.toHaveBeenCalled();
   expect(audio.getContext()).toBe(audio.getContext());
+});
+
+it('replaces a closed context with one at the same sample rate', async () => {
+  const audio = createDeviceAudio();
+  const firstContext = audio.getContext();
+  await audio.closeContext();
+  expect(firstContext.close).toHaveBeenCalled();
+  expect(audio.getContext()).not.toBe(firstContext);
+  expect(AudioContext).toHaveBeenLastCalledWith({ sampleRate: 48_000 });
 });
 
 it('ignores the silent switch and mixes with other apps before the context exists', () => {

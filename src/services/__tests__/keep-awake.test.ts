@@ -8,18 +8,30 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(),
 }));
 
-beforeEach(() => jest.resetAllMocks());
+let activeTags;
 
-it('deactivates its tag only after the activation has finished', async () => {
-  const calls = [];
+beforeEach(() => {
+  jest.resetAllMocks();
+  activeTags = new Set();
   activateKeepAwakeAsync.mockImplementation((tag) =>
-    Promise.resolve().then(() => calls.push(`activate ${tag}`)),
+    Promise.resolve().then(() => activeTags.add(tag)),
   );
-  deactivateKeepAwake.mockImplementation(async (tag) => calls.push(`deactivate ${tag}`));
-  const releaseWakeLock = acquireWakeLock('stage');
+  deactivateKeepAwake.mockImplementation(async (tag) => activeTags.delete(tag));
+});
+
+it('releases a lock whose activation has not finished', async () => {
+  const releaseWakeLock = acquireWakeLock();
   releaseWakeLock();
   await delay(0);
-  expect(calls).toEqual(['activate stage', 'deactivate stage']);
+  expect(activeTags.size).toBe(0);
+});
+
+it('keeps a lock that is acquired while an earlier one is being released', async () => {
+  const releaseWakeLock = acquireWakeLock();
+  releaseWakeLock();
+  acquireWakeLock();
+  await delay(0);
+  expect(activeTags.size).toBe(1);
 });
 
 it('still deactivates after a rejected activation', async () => {
@@ -28,5 +40,5 @@ it('still deactivates after a rejected activation', async () => {
   const releaseWakeLock = acquireWakeLock('stage');
   releaseWakeLock();
   await delay(0);
-  expect(deactivateKeepAwake).toHaveBeenCalledWith('stage');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
