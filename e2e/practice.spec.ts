@@ -19,7 +19,7 @@ test('a student loops a measure slowly with the snare muted, and speeds up', asy
   await tapButton(page, 'Done');
 
   await expect(page.getByRole('note')).toHaveText(
-    '100 BPM · 80% · Up to 125 · Measure 2 · Snare muted',
+    '100 BPM · 80% · Up to 125 · Loop 2 · Snare muted',
   );
   await expect(getButton(page, 'Undo')).toBeDisabled();
   await tapButton(page, 'Play');

@@ -1,7 +1,6 @@
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import { PIECES } from '@/src/chart/kit';
-import { formatRange } from '@/src/chart/measure-range';
 
 import { useLoopRange } from './useLoopRange';
 import { usePracticeSettings } from './usePracticeSettings';
@@ -14,7 +13,7 @@ export function usePracticeLabels(): string[] {
   return compact([
     speedPercent !== 100 && `${speedPercent}%`,
     trainer && `Up to ${trainer.targetBpm}`,
-    loopRange && formatRange(loopRange),
+    loopRange && `Loop ${uniq([loopRange.startIndex + 1, loopRange.endIndex + 1]).join('–')}`,
     mutedPieces.length > 0 && `${mutedName} muted`,
     hasMetronome && 'Click',
     gap && `Gap ${gap.playMeasureCount}+${gap.restMeasureCount}`,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { MeasureRange } from '@/src/chart/measure-range';
 import { Sheet, SheetAction, SheetBody, SheetHeader } from '@/src/components/controls';
 import { usePracticeLabels } from '@/src/hooks/usePracticeLabels';
 import { usePracticeSettings } from '@/src/hooks/usePracticeSettings';
@@ -7,15 +8,21 @@ import { DEFAULT_PRACTICE_SETTINGS } from '@/src/playback/practice-settings';
 
 import { LoopSection } from './LoopSection';
 import { MuteSection } from './MuteSection';
+import { PracticeFooter } from './PracticeFooter';
 import { SpeedSection } from './SpeedSection';
 import { TimekeepingSection } from './TimekeepingSection';
 
 interface PracticeSheetProps {
   isOpen: boolean;
+  defaultLoopRange?: MeasureRange;
   onClose: () => void;
 }
 
-export function PracticeSheet({ isOpen, onClose }: PracticeSheetProps): ReactElement {
+export function PracticeSheet({
+  isOpen,
+  defaultLoopRange,
+  onClose,
+}: PracticeSheetProps): ReactElement {
   const [, updateSettings] = usePracticeSettings();
   const isActive = usePracticeLabels().length > 0;
 
@@ -31,11 +38,12 @@ export function PracticeSheet({ isOpen, onClose }: PracticeSheetProps): ReactEle
         trailing={<SheetAction label="Done" isPrimary onPress={onClose} />}
       />
       <SheetBody>
-        <LoopSection />
+        <LoopSection defaultRange={defaultLoopRange} />
         <SpeedSection />
         <TimekeepingSection />
         <MuteSection />
       </SheetBody>
+      <PracticeFooter />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
-import { Card, Section, SwitchRow } from '@/src/components/controls';
+import { Card, Section, StepperRow, SwitchRow } from '@/src/components/controls';
 import { useEditor } from '@/src/context/editor-context';
 import { usePracticeSettings } from '@/src/hooks/usePracticeSettings';
 import { PRACTICE_LIMITS } from '@/src/playback/practice-settings';
@@ -11,8 +11,6 @@ import {
   getPracticeBpm,
   type SpeedTrainer,
 } from '@/src/playback/practice-tempo';
-
-import { StepperRow } from './StepperRow';
 
 const TRAINER_FIELDS = [
   { field: 'stepBpm', title: 'BPM to add', label: 'BPM to add', step: 1 },

@@ -2,12 +2,10 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Metronome from 'lucide-react-native/icons/metronome';
 import type { ReactElement } from 'react';
 
-import { Card, Section, SwitchRow } from '@/src/components/controls';
+import { Card, Section, StepperRow, SwitchRow } from '@/src/components/controls';
 import { usePracticeSettings } from '@/src/hooks/usePracticeSettings';
 import type { GapTraining } from '@/src/playback/mix';
 import { PRACTICE_LIMITS } from '@/src/playback/practice-settings';
-
-import { StepperRow } from './StepperRow';
 
 const DEFAULT_GAP: GapTraining = { playMeasureCount: 3, restMeasureCount: 1 };
 

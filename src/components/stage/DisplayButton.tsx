@@ -10,11 +10,12 @@ import {
   SheetAction,
   SheetBody,
   SheetHeader,
+  StepperRow,
   SwitchRow,
 } from '@/src/components/controls';
-import { StepperRow } from '@/src/components/practice/StepperRow';
 import { useSettings } from '@/src/context/settings-context';
 
+import { PAGE_TURN_HINT } from './PageTurnHint';
 import { SIZE_PERCENT_LIMITS, stageSettings } from './stage-settings';
 
 export function DisplayButton(): ReactElement {
@@ -56,8 +57,7 @@ export function DisplayButton(): ReactElement {
             />
           </Card>
           <AppText variant="description" color="textSecondary">
-            Tap the music to turn the page, or its left edge to go back. Hold a measure to make Play
-            start there.
+            {PAGE_TURN_HINT}
           </AppText>
         </SheetBody>
       </Sheet>

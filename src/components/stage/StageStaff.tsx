@@ -5,6 +5,7 @@ import { Staff } from '@/src/components/staff/Staff';
 import { useEditor } from '@/src/context/editor-context';
 import { usePlayerState, usePlayhead } from '@/src/context/player-context';
 import { useSettings } from '@/src/context/settings-context';
+import { useLoopRange } from '@/src/hooks/useLoopRange';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 
 import { stageSettings } from './stage-settings';
@@ -25,9 +26,10 @@ export function StageStaff({
   const [{ sizePercent, isCompact }] = useSettings(stageSettings);
   const { isTablet } = useScreenLayout();
   const playhead = usePlayhead();
-  // Selecting the first measure during the count-in scrolls it into view before it is due.
-  const selectedIndex = usePlayerState(({ status, measureIndex }) =>
-    status === 'playing' ? null : (measureIndex ?? startMeasureIndex),
+  const firstIndex = useLoopRange()?.startIndex ?? startMeasureIndex;
+  // The selection marks where playback starts or jumps, which scrolls it into view before it is due.
+  const selectedIndex = usePlayerState(({ status, measureIndex, jumpMeasureIndex }) =>
+    status === 'playing' ? jumpMeasureIndex : (measureIndex ?? firstIndex),
   );
 
   return (

@@ -1,35 +1,25 @@
-import Gauge from 'lucide-react-native/icons/gauge';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ToolbarButton } from '@/src/components/controls';
-import { PracticeSheet } from '@/src/components/practice/PracticeSheet';
 import { CountInButton, LoopButton, PlayButton } from '@/src/components/transport';
-import { usePracticeLabels } from '@/src/hooks/usePracticeLabels';
 import { colors, sizes, spacing } from '@/src/theme';
 
 import { SoundButton } from './SoundButton';
+import { StagePracticeButton } from './StagePracticeButton';
 
 const CELL_COUNT = 5;
 const MAX_CELL_SIZE = sizes.maxContentWidth / CELL_COUNT;
 
 interface StageToolbarProps {
   isVertical: boolean;
+  startMeasureIndex: number;
 }
 
-export function StageToolbar({ isVertical }: StageToolbarProps): ReactElement {
-  const [isPracticeOpen, setIsPracticeOpen] = useState(false);
-  const isPracticeActive = usePracticeLabels().length > 0;
-
+export function StageToolbar({ isVertical, startMeasureIndex }: StageToolbarProps): ReactElement {
   return (
     <View style={[styles.toolbar, isVertical ? styles.vertical : styles.horizontal]}>
       <View style={styles.cell}>
-        <ToolbarButton
-          icon={Gauge}
-          label="Practice"
-          isActive={isPracticeActive}
-          onPress={() => setIsPracticeOpen(true)}
-        />
+        <StagePracticeButton startMeasureIndex={startMeasureIndex} />
       </View>
       <View style={styles.cell}>
         <SoundButton />
@@ -43,7 +33,6 @@ export function StageToolbar({ isVertical }: StageToolbarProps): ReactElement {
       <View style={styles.cell}>
         <CountInButton />
       </View>
-      <PracticeSheet isOpen={isPracticeOpen} onClose={() => setIsPracticeOpen(false)} />
     </View>
   );
 }

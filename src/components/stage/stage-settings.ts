@@ -10,5 +10,6 @@ export const stageSettings = defineSettings(
     sizePercent: z.int().min(SIZE_PERCENT_LIMITS.min).max(SIZE_PERCENT_LIMITS.max).catch(100),
     isCompact: z.boolean().catch(true),
     soundMode: z.enum(['kit', 'click', 'silent']).catch('kit'),
+    isHintDismissed: z.boolean().catch(false),
   }),
 );

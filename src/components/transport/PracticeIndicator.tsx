@@ -3,22 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls';
-import { useEditor } from '@/src/context/editor-context';
-import { usePlayerState } from '@/src/context/player-context';
+import { usePracticeBpm } from '@/src/hooks/usePracticeBpm';
 import { usePracticeLabels } from '@/src/hooks/usePracticeLabels';
-import { usePracticeSettings } from '@/src/hooks/usePracticeSettings';
-import { getPracticeBpm } from '@/src/playback/practice-tempo';
 import { colors, spacing } from '@/src/theme';
 
 /** A strip for the top of a toolbar that says why playback differs from the chart. */
 export function PracticeIndicator(): ReactNode {
   const labels = usePracticeLabels();
-  const [{ speedPercent }] = usePracticeSettings();
-  const chartBpm = useEditor((state) => state.content.bpm);
-  const playingBpm = usePlayerState((state) => state.bpm);
+  const bpm = usePracticeBpm();
   if (labels.length === 0) return null;
 
-  const bpm = Math.round(playingBpm ?? getPracticeBpm(chartBpm, { speedPercent }));
   const summary = [`${bpm} BPM`, ...labels];
   return (
     <View
@@ -32,7 +26,7 @@ export function PracticeIndicator(): ReactNode {
         variant="badge"
         color="accent"
         allowFontScaling={false}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.summary}
       >
         {summary.join(' · ')}
@@ -43,13 +37,13 @@ export function PracticeIndicator(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: {
-    height: 22,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     backgroundColor: colors.accentTint,
   },
-  summary: { flexShrink: 1 },
+  summary: { flexShrink: 1, lineHeight: 14 },
 });
