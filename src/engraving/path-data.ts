@@ -1,5 +1,12 @@
 /** Converts display items to SVG path data, which both the SVG and the Skia renderer fill. */
-import type { CurveItem, DisplayItem, LineItem, Palette, TextItem } from './display-list';
+import type {
+  CurveItem,
+  DisplayItem,
+  GlyphItem,
+  LineItem,
+  Palette,
+  TextItem,
+} from './display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS, PATH_UNITS_PER_SPACE } from './generated/glyphs';
 
 export { PATH_UNITS_PER_SPACE };
@@ -9,7 +16,6 @@ export interface MergedPath {
   data: string;
   /** Undefined for the ink colour. */
   color: string | undefined;
-  strokeWidth?: number;
 }
 
 /** The midpoint of a cubic curve moves by 3/4 of an offset applied to both control points. */
@@ -17,6 +23,7 @@ const CONTROL_POINT_FACTOR = 4 / 3;
 const RELATIVE_MOVE = /m(-?[\d.]+) ?(-?[\d.]+)/g;
 
 const groupOutlineCache = new WeakMap<readonly DisplayItem[], string>();
+const scaledOutlineCache = new Map<string, string>();
 
 /** Integers are much faster to format than fractions, and one unit is under 0.01 mm in print. */
 export function toPathUnits(spaces: number): number {
@@ -59,7 +66,7 @@ function formatOutline(item: Exclude<DisplayItem, TextItem>): string {
       return `v${height}h${toPathUnits(item.width)}v-${height}z`;
     }
     case 'glyph':
-      return scaleOutline(GLYPHS[item.glyph].path, item.scale);
+      return item.scale === 1 ? GLYPHS[item.glyph].path : formatScaledGlyph(item);
     case 'line':
       return formatLine(item);
     case 'curve':
@@ -87,9 +94,16 @@ function cacheGroupOutline(items: readonly DisplayItem[]): string {
   return groupOutline;
 }
 
-function scaleOutline(outline: string, scale: number): string {
-  if (scale === 1) return outline;
-  return outline.replace(/\d+/g, (digits) => formatFraction(Number(digits) * scale));
+function formatScaledGlyph({ glyph, scale }: GlyphItem): string {
+  const cacheKey = `${glyph} ${scale}`;
+  let outline = scaledOutlineCache.get(cacheKey);
+  if (!outline) {
+    outline = GLYPHS[glyph].path.replace(/\d+/g, (digits) =>
+      formatFraction(Number(digits) * scale),
+    );
+    scaledOutlineCache.set(cacheKey, outline);
+  }
+  return outline;
 }
 
 function formatFraction(value: number): string {

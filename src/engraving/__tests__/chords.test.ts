@@ -1,3 +1,4 @@
+import { findCollisions } from './support/collisions';
 import {
   engraveMeasures,
   findBounds,
@@ -120,14 +121,20 @@ describe('ghost notes and dots', () => {
     expect(findItems(system, 'dot').map((dot) => dot.y)).toEqual([0.5, 1.5]);
   });
 
+  test('a beam clears the dots that a cluster pushes above its heads', () => {
+    const cymbals = { cowbell: 'x', crash: 'x', hhClosed: 'x', ride: 'x' };
+    const drums = { tom1: 'x', tom2: 'x', snare: 'x', tom3: 'x', kick: 'x--x', hhPedal: 'x' };
+    expect(findCollisions(engraveMeasures({ ...cymbals, ...drums }).items)).toEqual([]);
+  });
+
   test('dots form one column right of a parenthesis', () => {
     const system = engraveMeasures({ snare: 'g--x', kick: 'x' });
     const expectedX = expect.closeTo(findBounds(system, 'parenthesis')[1].right + 0.35);
     expect(findItems(system, 'dot').map((dot) => dot.x)).toEqual([expectedX, expectedX]);
   });
 
-  test('a dot moves right of a flag that is in its way', () => {
-    const system = engraveMeasures({ ride: '-x--' });
+  test.each(['ride', 'snare'])('a dot of the %s moves right of a flag in its way', (piece) => {
+    const system = engraveMeasures({ [piece]: '-x--' });
     expect(findItems(system, 'dot')[0].x).toBeCloseTo(findBounds(system, 'flag')[0].right + 0.35);
   });
 });
@@ -152,6 +159,13 @@ describe('grace notes', () => {
     const system = engraveMeasures({ snare: 'd' });
     expect(findItems(system, 'slur')[0].x).toBeCloseTo(
       getCenterX(findBounds(system, 'graceNote')[0]),
+    );
+  });
+
+  test('a slur ends before the parenthesis of a ghost one step lower', () => {
+    const system = engraveMeasures({ tom2: 'f', snare: 'g' });
+    expect(findBounds(system, 'slur')[0].right).toBeLessThan(
+      findBounds(system, 'parenthesis')[0].left,
     );
   });
 

@@ -6,6 +6,8 @@ import { GLYPHS } from '../generated/glyphs';
 import { getStepY } from '../staff-positions';
 
 const DOT_GAP = 0.35;
+/** A dot any closer under the tip of a flag merges with it. */
+const FLAG_CLEARANCE = 0.15;
 
 /** Draws one dot for each of `steps`, in one column right of `obstacles`. */
 export function drawDots(
@@ -13,7 +15,7 @@ export function drawDots(
   obstacles: readonly DisplayItem[],
 ): DisplayItem[] {
   const dotYs = assignDotSteps(steps).map(getStepY);
-  const columnTop = Math.min(...dotYs) + GLYPHS.augmentationDot.top;
+  const columnTop = Math.min(...dotYs) + GLYPHS.augmentationDot.top - FLAG_CLEARANCE;
   const obstructingItems = filterItemsInBand(obstacles, columnTop, Infinity).filter(
     (item) => item.role !== 'ledgerLine',
   );

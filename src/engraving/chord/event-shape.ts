@@ -9,7 +9,7 @@ import { drawDots } from './dots';
 import { drawGraceNotes } from './grace-notes';
 import { drawNoteheads, HEAD_CENTER_X, layoutNoteheads } from './noteheads';
 import { drawParentheses } from './parentheses';
-import { layoutStem } from './stems';
+import { BEAM_DISTANCE, layoutStem } from './stems';
 
 /** The parts of a chord or rest that do not depend on its neighbours, relative to its column. */
 export interface EventShape {
@@ -45,6 +45,8 @@ const REST_STEP = 4;
 const OPEN_CIRCLE_SCALE = 0.75;
 /** Keeps a grace note visibly closer to its own chord than to the previous one. */
 const GRACE_NOTE_PADDING = 0.35;
+/** The dots of a cluster spread above its heads, and three beams must still clear them. */
+const DOT_BEAM_DISTANCE = 3 * BEAM_DISTANCE;
 
 // A cache key is a number with one digit for each piece: 0 for no note, or its articulation.
 const ARTICULATION_DIGITS = Object.fromEntries(
@@ -91,14 +93,13 @@ function buildChordShape(event: SpelledEvent): EventShape {
   const graceItems = drawGraceNotes(heads, items);
   const stem = layoutStem(event, heads[heads.length - 1].item.y, items);
   items.push(...stem.items);
-  if (event.isDotted)
-    items.push(
-      ...drawDots(
-        heads.map((head) => head.step),
-        items,
-      ),
-    );
-  items.push(...graceItems);
+  const steps = heads.map((head) => head.step);
+  const dots = event.isDotted ? drawDots(steps, items) : [];
+  items.push(...dots, ...graceItems);
+  const stemTop =
+    event.beams.length > 0
+      ? Math.min(stem.top, getUnionBounds(dots).top - DOT_BEAM_DISTANCE)
+      : stem.top;
 
   const marks = listMarks(event);
   const bounds = getUnionBounds([...items, ...marks]);
@@ -107,7 +108,7 @@ function buildChordShape(event: SpelledEvent): EventShape {
     items,
     marks,
     bounds,
-    stem: { top: stem.top, bottom: heads[0].stemAnchorY },
+    stem: { top: stemTop, bottom: heads[0].stemAnchorY },
     obstacleTop: getUnionBounds(graceItems).top,
     drawingCache: [],
   };

@@ -37,7 +37,7 @@ const DISPLACED_STEM_EXTENSION = 0.3;
 const SLUR_START_Y = 0.7;
 const SLUR_ENDS = {
   underHead: { x: 0.4, y: 0.8, depth: 0.4 },
-  underDisplacedHead: { x: 1.65, y: 0.85, depth: 0.8 },
+  underDisplacedHead: { x: 1.75, y: 0.95, depth: 0.85 },
   besideChord: { gap: 0.1, y: 0.5, depth: 0.35 },
 };
 
@@ -139,7 +139,8 @@ function findSlurEnd(
   chordItems: readonly DisplayItem[],
 ): { x: number; y: number; depth: number } {
   const { underHead, underDisplacedHead, besideChord } = SLUR_ENDS;
-  if (head.isDisplaced && head === heads[1]) return underDisplacedHead;
+  const canPassUnderLowestHead = head === heads[1] && heads[0].note.articulation !== 'ghost';
+  if (head.isDisplaced && canPassUnderLowestHead) return underDisplacedHead;
 
   const { y } = head.item;
   const obstacles = filterItemsInBand(

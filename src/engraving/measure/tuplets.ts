@@ -1,15 +1,12 @@
 import { NEXT_MARK_GAP } from '../chord/event-drawing';
 import { HEAD_CENTER_X, HEAD_WIDTH } from '../chord/noteheads';
 import { STEM_LEFT_X } from '../chord/stems';
-import { createGlyph, createGroup, createLine, type DisplayItem } from '../display-list';
+import { createGlyph, createLine, type DisplayItem } from '../display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS } from '../generated/glyphs';
 import type { TupletMembership } from '../rhythm';
 
 const TUPLET_SCALE = 0.85;
-const NUMBER_ITEMS = {
-  3: [createGlyph('tuplet', 'tuplet3', 0, 0, TUPLET_SCALE)],
-  6: [createGlyph('tuplet', 'tuplet6', 0, 0, TUPLET_SCALE)],
-};
+const TUPLET_GLYPHS = { 3: 'tuplet3', 6: 'tuplet6' } as const;
 const BRACKET_NUMBER_GAP = 0.35;
 
 /** Draws the number and any bracket above `bottom`, and returns the bottom of the next mark. */
@@ -20,12 +17,11 @@ export function drawTuplet(
   lastColumnX: number,
   bottom: number,
 ): number {
-  const numberItems = NUMBER_ITEMS[noteCount];
-  const { glyph } = numberItems[0];
+  const glyph = TUPLET_GLYPHS[noteCount];
   const halfWidth = ((GLYPHS[glyph].left + GLYPHS[glyph].right) * TUPLET_SCALE) / 2;
   const height = -GLYPHS[glyph].top * TUPLET_SCALE;
   const centerX = (firstColumnX + lastColumnX) / 2 + (hasBracket ? HEAD_CENTER_X : STEM_LEFT_X);
-  items.push(createGroup('tuplet', numberItems, centerX - halfWidth, bottom));
+  items.push(createGlyph('tuplet', glyph, centerX - halfWidth, bottom, TUPLET_SCALE));
   if (hasBracket) {
     const y = bottom - height / 2;
     items.push(

@@ -3,6 +3,7 @@ import { range, sortBy } from 'es-toolkit';
 import { getItemBounds, type Bounds } from '../../bounds';
 import { flattenItems, type DisplayItem, type Role } from '../../display-list';
 
+const SLUR_SEGMENT_COUNT = 24;
 const TOLERANCE = 0.01;
 /** The boxes of parts on opposite sides of a stem overlap by its thickness. */
 const STEM_TOLERANCE = 0.13;
@@ -60,8 +61,8 @@ function formatRoles(a: DisplayItem, b: DisplayItem): `${Role} ${Role}` {
 /** A slur curves around heads, so it is covered by small boxes along its length. */
 function listBoxes(item: DisplayItem): Bounds[] {
   if (item.kind !== 'curve') return [getItemBounds(item)];
-  return range(11).map((step) => {
-    const fraction = step / 10;
+  return range(SLUR_SEGMENT_COUNT + 1).map((step) => {
+    const fraction = step / SLUR_SEGMENT_COUNT;
     const x = item.x + item.dx * fraction;
     const y = item.y + item.dy * fraction + 4 * item.depth * fraction * (1 - fraction);
     return { left: x - 0.05, right: x + 0.05, top: y - 0.1, bottom: y };
