@@ -64,6 +64,11 @@ export function buildMeasureRhythm(
   };
 }
 
+export function reportMergedHits(piece: Piece, hitCount: number, warnings: WarningCollector): void {
+  const noun = `${PIECES[piece].name.toLowerCase()} hit`;
+  warnings.addCount(noun, 'merged with another on the same count', hitCount);
+}
+
 function buildNote(
   grid: SlotGrid,
   { tick, piece, articulation }: TimedNote,
@@ -87,8 +92,7 @@ function resolveCollisions(notes: readonly Note[], warnings: WarningCollector): 
   for (const note of notes) {
     const otherNote = notesByPad.get(`${note.piece} ${note.slot}`);
     if (otherNote) {
-      const noun = `${PIECES[note.piece].name.toLowerCase()} hit`;
-      warnings.addCount(noun, 'merged with another on the same count');
+      reportMergedHits(note.piece, 1, warnings);
       if (getPriority(otherNote) >= getPriority(note)) continue;
     }
     notesByPad.set(`${note.piece} ${note.slot}`, note);

@@ -3,15 +3,15 @@ import type { Swing } from '@/src/chart/model';
 import { TICKS_PER_WHOLE } from '@/src/chart/slot-grid';
 import { clamp, median, sumBy } from 'es-toolkit';
 import {
-  listBeatGrids,
-  quantizeBeat,
+  createQuantizer,
+  isOnGrid,
   SHUFFLE_TICK,
   type Beat,
   type Feel,
   type QuantizedBeat,
 } from './quantize';
 
-type Pulse = Pick<Feel, 'isTriplet' | 'swing' | 'shuffleDelayTicks'>;
+type Pulse = Pick<Feel, 'isTriplet' | 'isFine' | 'swing' | 'shuffleDelayTicks'>;
 
 const PLAIN_PULSES: readonly Pulse[] = [{ isTriplet: false }, { isTriplet: true }];
 const SWUNG_PULSES: readonly Pulse[] = [
@@ -27,6 +27,9 @@ const SWING_COST = 8;
 /** A shuffle is written as triplets also when it is played lighter or harder than 2:1. */
 const MAX_SHUFFLE_DELAY_TICKS = 30;
 const UNEVEN_SHUFFLE_COST = 3;
+const FINE_FEEL_COST = 15;
+/** A fine grid is close to any stroke, so it is evidence only when the playing is this exact. */
+const MAX_FINE_SPREAD_TICKS = 14;
 
 /** Just under a thirty-second, so that an offset never explains a written rhythm. */
 const MAX_OFFSET_TICKS = 55;
@@ -49,12 +52,9 @@ const MIN_PROGRAMMED_RATIO = 0.9;
 const PROGRAMMED_SPREAD_TICKS = 0.001;
 
 export function isProgrammed(beats: readonly Beat[]): boolean {
-  const gridMatches = beats.flatMap((beat) => {
-    const grids = listBeatGrids(beat);
-    return beat.strokes
-      .filter((stroke) => !stroke.parent)
-      .map(({ tick }) => grids.some(({ slotTicks }) => (tick - beat.startTick) % slotTicks === 0));
-  });
+  const gridMatches = beats.flatMap((beat) =>
+    beat.strokes.filter((stroke) => !stroke.parent).map((stroke) => isOnGrid(stroke, beat)),
+  );
   return sumBy(gridMatches, Number) >= MIN_PROGRAMMED_RATIO * gridMatches.length;
 }
 
@@ -74,12 +74,14 @@ export function findPlayedFeel(beats: readonly Beat[], ticksPerSecond: number): 
   const sample = sampleBeats(beats);
   const spreadTicks = TYPICAL_SPREAD_SECONDS * ticksPerSecond;
   const typicalOffsetTicks = TYPICAL_OFFSET_SECONDS * ticksPerSecond;
+  const fitPulse = (pulse: Pulse, offsetTicks: number): Feel =>
+    fitFeel(sample, { ...pulse, offsetTicks, spreadTicks });
+  const usualFeels = [...PLAIN_PULSES, ...SWUNG_PULSES].flatMap((pulse) =>
+    INITIAL_OFFSETS_TICKS.map((offsetTicks) => fitPulse(pulse, offsetTicks)),
+  );
+  const fineFeels = PLAIN_PULSES.map((pulse) => fitPulse({ ...pulse, isFine: true }, 0));
   return findCheapestFeel(
-    [...PLAIN_PULSES, ...SWUNG_PULSES].flatMap((pulse) =>
-      INITIAL_OFFSETS_TICKS.map((offsetTicks) =>
-        fitFeel(sample, { ...pulse, offsetTicks, spreadTicks }),
-      ),
-    ),
+    [...usualFeels, ...fineFeels],
     (feel) =>
       sumBeatCosts(sample, feel) +
       (feel.offsetTicks / typicalOffsetTicks) ** 2 / 2 +
@@ -87,7 +89,8 @@ export function findPlayedFeel(beats: readonly Beat[], ticksPerSecond: number): 
   );
 }
 
-function getPulseCost({ swing, shuffleDelayTicks }: Pulse): number {
+function getPulseCost({ isFine, swing, shuffleDelayTicks, spreadTicks }: Feel): number {
+  if (isFine) return spreadTicks <= MAX_FINE_SPREAD_TICKS ? FINE_FEEL_COST : Infinity;
   if (!swing) return shuffleDelayTicks === undefined ? 0 : UNEVEN_SHUFFLE_COST;
   const isShuffle = swing.subdivision === 8 && swing.percent === MAX_SWING_PERCENTS[8];
   return isShuffle ? Infinity : SWING_COST;
@@ -102,7 +105,7 @@ function sampleBeats(beats: readonly Beat[]): Beat[] {
 }
 
 function sumBeatCosts(beats: readonly Beat[], feel: Feel): number {
-  return sumBy(beats, (beat) => quantizeBeat(beat, feel).cost);
+  return sumBy(beats.map(createQuantizer(feel)), ({ cost }) => cost);
 }
 
 /** The first of `feels` wins a tie. */
@@ -121,10 +124,7 @@ function fitFeel(beats: readonly Beat[], initialFeel: Feel): Feel {
 }
 
 function refineFeel(beats: readonly Beat[], feel: Feel, typicalSpreadTicks: number): Feel {
-  const { plainErrors, swungErrors } = listErrors(
-    beats.map((beat) => quantizeBeat(beat, feel)),
-    feel,
-  );
+  const { plainErrors, swungErrors } = listErrors(beats.map(createQuantizer(feel)), feel);
   const plainBias = getMedianOrZero(plainErrors);
   const swungBias = getMedianOrZero(swungErrors);
   const delayTicks = swungBias - plainBias;
@@ -135,7 +135,7 @@ function refineFeel(beats: readonly Beat[], feel: Feel, typicalSpreadTicks: numb
   const measuredSpreadTicks = getMedianOrZero(absoluteErrors) * SPREAD_PER_MEDIAN_ERROR;
 
   return {
-    isTriplet: feel.isTriplet,
+    ...feel,
     swing: feel.swing && adjustSwing(feel.swing, delayTicks),
     shuffleDelayTicks:
       feel.shuffleDelayTicks === undefined

@@ -6,6 +6,7 @@
 import type { Piece, Swing } from '@/src/chart/model';
 import { TICKS_PER_QUARTER } from '@/src/chart/slot-grid';
 import { applySwing } from '@/src/playback/timing';
+import { range, sortBy, sumBy } from 'es-toolkit';
 import type { Stroke } from './strokes';
 
 /** A quarter note in x/4 or an eighth note in x/8, with the strokes that start in it. */
@@ -19,6 +20,8 @@ export interface Beat {
 /** How a performance relates to the written grid. */
 export interface Feel {
   isTriplet: boolean;
+  /** Thirty-seconds, or sixteenth triplets in a triplet feel, are as usual as longer notes. */
+  isFine?: boolean;
   swing?: Swing;
   /** How much later than written the last note of an eighth triplet is played. */
   shuffleDelayTicks?: number;
@@ -52,6 +55,13 @@ interface BeatGrid {
   tripletCost: number;
 }
 
+/** A grid as one feel plays it. The arrays have an entry for each slot and for the next beat. */
+interface PlayedGrid extends BeatGrid {
+  cost: number;
+  expectedTicks: number[];
+  onsetCosts: number[];
+}
+
 /** The last note of an eighth triplet, which is the off-beat of a shuffle. */
 export const SHUFFLE_TICK = 320;
 
@@ -62,6 +72,9 @@ const BEAT_GRIDS: readonly BeatGrid[] = [
   { slotTicks: 80, isTriplet: true, straightCost: 7, tripletCost: 6 },
   { slotTicks: 60, isTriplet: false, straightCost: 7, tripletCost: 10 },
 ];
+
+/** In a fine feel, the cost of a beat on any grid of that feel. */
+const FINE_FEEL_GRID_COST = 3;
 
 /** The cost of one stroke, by the longest note value that divides its onset. */
 const ONSET_COSTS = [
@@ -80,43 +93,79 @@ const FULL_WEIGHT_VELOCITY = 50;
 /** Of the Student's t distribution of timing errors, whose heavy tails tolerate a stray stroke. */
 const DEGREES_OF_FREEDOM = 4;
 
-export function quantizeBeat(beat: Beat, feel: Feel): QuantizedBeat {
-  return listBeatGrids(beat)
-    .map((grid) => quantizeToGrid(beat, grid, feel))
-    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
+/** Returns a function that quantizes one beat of a performance with `feel`. */
+export function createQuantizer(feel: Feel): (beat: Beat) => QuantizedBeat {
+  const playedGrids = BEAT_GRIDS.map((grid) => applyFeel(grid, feel));
+  const gridsByCost = sortBy(playedGrids, ['cost']);
+  const minStrokeCost = Math.min(getTimingCost(0, feel.spreadTicks), ORNAMENT_COST);
+
+  return (beat) => {
+    const minStrokesCost = minStrokeCost * sumBy(beat.strokes, getStrokeWeight);
+    let best: QuantizedBeat = { cost: Infinity, isTriplet: false, strokes: [] };
+    for (const grid of gridsByCost) {
+      // Not even exact timing could make up for the cost of this grid or of a later one.
+      if (grid.cost + minStrokesCost >= best.cost) break;
+      if (!canDivideBeat(grid, beat)) continue;
+      const candidate = quantizeToGrid(beat, grid, feel.spreadTicks);
+      if (candidate.cost < best.cost) best = candidate;
+    }
+    return best;
+  };
+}
+
+/** True when `stroke` is exactly on a slot of some grid. */
+export function isOnGrid({ tick }: Stroke, beat: Beat): boolean {
+  return BEAT_GRIDS.some(
+    (grid) => canDivideBeat(grid, beat) && (tick - beat.startTick) % grid.slotTicks === 0,
+  );
 }
 
 /** Triplets divide only a quarter-note beat. */
-export function listBeatGrids(beat: Beat): readonly BeatGrid[] {
-  return BEAT_GRIDS.filter((grid) => !grid.isTriplet || beat.durationTicks === TICKS_PER_QUARTER);
+function canDivideBeat(grid: BeatGrid, beat: Beat): boolean {
+  return !grid.isTriplet || beat.durationTicks === TICKS_PER_QUARTER;
 }
 
-function quantizeToGrid(beat: Beat, grid: BeatGrid, feel: Feel): QuantizedBeat {
-  const expectedTicks: number[] = [];
-  for (let beatTick = 0; beatTick <= beat.durationTicks; beatTick += grid.slotTicks) {
-    expectedTicks.push(beat.startTick + getExpectedTick(beatTick, grid, feel));
-  }
+function applyFeel(grid: BeatGrid, feel: Feel): PlayedGrid {
+  const beatTicks = range(0, TICKS_PER_QUARTER + 1, grid.slotTicks);
+  return {
+    ...grid,
+    cost: getGridCost(grid, feel),
+    expectedTicks: beatTicks.map((beatTick) => getExpectedTick(beatTick, grid, feel)),
+    onsetCosts: beatTicks.map(getOnsetCost),
+  };
+}
 
-  let cost = feel.isTriplet ? grid.tripletCost : grid.straightCost;
+function getGridCost(grid: BeatGrid, { isTriplet, isFine }: Feel): number {
+  if (isFine && grid.isTriplet === isTriplet) return FINE_FEEL_GRID_COST;
+  return isTriplet ? grid.tripletCost : grid.straightCost;
+}
+
+function quantizeToGrid(beat: Beat, grid: PlayedGrid, spreadTicks: number): QuantizedBeat {
+  const { slotTicks, expectedTicks, onsetCosts, isTriplet } = grid;
+  const slotCount = beat.durationTicks / slotTicks;
+  let { cost } = grid;
   let slot = 0;
   const strokes: QuantizedStroke[] = [];
   const lastSlots: Partial<Record<Piece, number>> = {};
   for (const stroke of beat.strokes) {
-    while (stroke.tick > (expectedTicks[slot] + (expectedTicks[slot + 1] ?? Infinity)) / 2) slot++;
-    const beatTick = slot * grid.slotTicks;
-    const errorTicks = stroke.tick - expectedTicks[slot];
+    const tick = stroke.tick - beat.startTick;
+    while (slot < slotCount && tick > (expectedTicks[slot] + expectedTicks[slot + 1]) / 2) slot++;
+    const errorTicks = tick - expectedTicks[slot];
     const noteCost =
-      getOnsetCost(beatTick) +
-      getTimingCost(errorTicks, feel.spreadTicks) +
+      onsetCosts[slot] +
+      getTimingCost(errorTicks, spreadTicks) +
       (lastSlots[stroke.piece] === slot ? COLLISION_COST : 0);
 
     const isOrnament = stroke.parent !== undefined && noteCost > ORNAMENT_COST;
-    const weight = Math.min(1, stroke.velocity / FULL_WEIGHT_VELOCITY);
-    cost += weight * (isOrnament ? ORNAMENT_COST : noteCost);
+    cost += getStrokeWeight(stroke) * (isOrnament ? ORNAMENT_COST : noteCost);
     if (!isOrnament) lastSlots[stroke.piece] = slot;
-    strokes.push({ stroke, beatTick, errorTicks, isOrnament });
+    strokes.push({ stroke, beatTick: slot * slotTicks, errorTicks, isOrnament });
   }
-  return { cost, isTriplet: grid.isTriplet, strokes };
+  return { cost, isTriplet, strokes };
+}
+
+function getStrokeWeight({ velocity }: Stroke): number {
+  return Math.min(1, velocity / FULL_WEIGHT_VELOCITY);
 }
 
 function getExpectedTick(beatTick: number, grid: BeatGrid, feel: Feel): number {

@@ -1,13 +1,12 @@
-import { PIECES } from '@/src/chart/kit';
 import { getBeatTicks } from '@/src/chart/slot-grid';
 import { GRACE_COUNTS } from '@/src/engraving/chord/grace-notes';
 import { groupBy } from 'es-toolkit';
-import type { TimedNote } from '../import-measure';
+import { reportMergedHits, type TimedNote } from '../import-measure';
 import type { MeasureFrame } from '../import-meter';
 import type { WarningCollector } from '../import-warnings';
 import { listArticulations, type StrokeGroup } from './articulations';
 import { findPlayedFeel, findProgrammedFeel, isProgrammed } from './feel';
-import { quantizeBeat, type Beat, type Feel } from './quantize';
+import { createQuantizer, type Beat, type Feel } from './quantize';
 import type { Stroke } from './strokes';
 
 /** Closer strokes are one hit that was layered or triggered twice. */
@@ -63,9 +62,8 @@ export function transcribeStrokes(
   const notes = groups.map(({ position, main: { piece }, strokeCount }, index) => {
     const articulation = articulations[index];
     const mergedCount = strokeCount - 1 - (GRACE_COUNTS[articulation] ?? 0);
-    const noun = `${PIECES[piece].name.toLowerCase()} hit`;
-    warnings.addCount(noun, 'merged with another on the same count', mergedCount);
-    return { ...position, piece, articulation };
+    if (mergedCount > 0) reportMergedHits(piece, mergedCount, warnings);
+    return { measureIndex: position.measureIndex, tick: position.tick, piece, articulation };
   });
   return { feel, notes };
 }
@@ -93,11 +91,12 @@ function positionStrokes(
   warnings: WarningCollector,
 ): PositionedStroke[] {
   const positionedStrokes: PositionedStroke[] = [];
+  const quantizeBeat = createQuantizer(feel);
   let movedCount = 0;
   for (const beat of beats) {
     const { measureIndex } = beat;
     const { startTick, endTick } = frames[measureIndex];
-    for (const { stroke, beatTick, errorTicks, isOrnament } of quantizeBeat(beat, feel).strokes) {
+    for (const { stroke, beatTick, errorTicks, isOrnament } of quantizeBeat(beat).strokes) {
       const fileTick = beat.startTick + beatTick;
       const position =
         fileTick < endTick

@@ -46,7 +46,10 @@ export function createSwing(swing: Swing): XmlElement {
 }
 
 export function createSection(name: string): XmlElement {
-  return createDirection('above', createElement('rehearsal', name, { 'font-weight': 'bold' }));
+  return createDirection(
+    'above',
+    createElement('rehearsal', name, { 'font-weight': 'bold', halign: 'left' }),
+  );
 }
 
 export function createCue(text: string): XmlElement {

@@ -45,6 +45,10 @@ describe('transcription of a played file', () => {
     expect(listBeatTicks(playHiHat([0, tick]))).toEqual([0, 320]);
   });
 
+  it('keeps sixteenth triplets that are played in every beat', () => {
+    expect(listBeatTicks(playHiHat([0, 80, 240, 400]))).toEqual([0, 80, 240, 400]);
+  });
+
   it('warns about a performance that ignores the tempo of its file', () => {
     const events = range(200).map((index) => buildNoteOn(index * 209, CLOSED_HI_HAT));
 
