@@ -116,7 +116,6 @@ test('sections are named, duplicated with their cues, moved and jumped to', asyn
   await nameSection(page, 'Verse');
   await tapMeasureAction(page, 'Cue');
   await saveText(page, 'cross-stick');
-  await tapButton(page, 'Done');
   await tapButton(page, 'Measure 3');
   await tapMeasureAction(page, 'Other…');
   await saveText(page, 'Horn shout');

@@ -1,14 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { listMeasures } from '@/src/chart/measures';
+import type { ChartContent } from '@/src/chart/model';
 import { countPlayedMeasures, listPlayedSections } from '@/src/chart/repeats';
+import { generateHits } from '@/src/playback/hits';
 
-import { expectSaved, nameSection, tapMeasureAction } from './support/arrange';
+import { expectSaved, nameSection } from './support/arrange';
 import { goToNextMeasure, insertPattern, selectRadio, startTouchCount } from './support/editor';
 import { printSharedPdf } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createChart } from './support/library';
-import { tapButton } from './support/touch';
+import { getButton, tapButton, tapWithoutScrolling } from './support/touch';
 
 interface SongSection {
   name: string;
@@ -46,13 +48,27 @@ async function enterSection(page: Page, section: SongSection) {
   for (let count = 0; count < silentMeasureCount; count++) await goToNextMeasure(page);
   await insertPattern(page, groove, { measureCount: measureCount - silentMeasureCount });
   if (lastTimeSig) {
-    await tapMeasureAction(page, /^Time signature/);
+    await tapButton(page, 'Measure menu');
+    await tapWithoutScrolling(getButton(page, /^Time signature/));
     await selectRadio(page, lastTimeSig);
     await tapButton(page, 'Change');
-    await tapButton(page, 'Done');
   }
   await insertPattern(page, fill, { tab: 'Fills' });
 }
+
+/** Returns the numbers of the first and the last beat in which playback has a hit. */
+function getSoundingBeats(chart: ChartContent) {
+  const hits = generateHits(chart, { startMeasureIndex: 0, loop: false, countInBars: 0 });
+  const beatMs = 60_000 / chart.bpm;
+  const beats = Array.from(
+    hits,
+    (hit) => Math.floor(Math.round(hit.timeSeconds * 1000) / beatMs) + 1,
+  );
+  return { first: Math.min(...beats), last: Math.max(...beats) };
+}
+
+// This test opens some thirty sheets, and would spend much of its time on their animations.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('a song of 120 measures takes at most 100 touches and fits one page @song-chart', async ({
   page,
@@ -78,18 +94,15 @@ test('a song of 120 measures takes at most 100 touches and fits one page @song-c
     (chart) => listPlayedSections(chart).map((section) => section.playedMeasureCount),
     SONG.map((section) => section.measureCount),
   );
-  await expectSaved(
-    page,
-    chartId,
-    (chart) => listMeasures(chart).findIndex((measure) => measure.notes.length > 0),
-    4,
-  );
+  // Four silent measures come first, and 119 measures of 4/4 with one of 2/4 last 478 beats.
+  await expectSaved(page, chartId, getSoundingBeats, { first: 17, last: 478 });
   await expectSaved(page, chartId, (chart) => listMeasures(chart)[79].timeSig, '2/4');
 
   await tapButton(page, 'Export');
   await selectRadio(page, 'A4');
   await tapButton(page, 'Options');
   await page.getByRole('switch', { name: 'Compact' }).tap();
+  await tapButton(page, 'Done');
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
   const printedPages = await printSharedPdf(page);
   expect(printedPages).toHaveLength(1);

@@ -72,7 +72,13 @@ export function applyRandomEdit(
     () => notes.removeNote(chart, index, piece, slot),
     () => notes.clearRow(chart, index, piece),
     () => notes.clearBeat(chart, index, pickIndex(4)),
-    () => fillRow(chart, index, piece, pickItem(['quarters', 'eighths', 'sixteenths', 'offBeats'])),
+    () =>
+      fillRow(
+        chart,
+        index,
+        piece,
+        pickItem(['quarters', 'eighths', 'sixteenths', 'offBeats', 'shuffle']),
+      ),
     () => stickings.setSticking(chart, index, slot, pickItem(['R', 'L', undefined])),
     () => stickings.cycleSticking(chart, index, slot),
     () => stickings.fillStickings(chart, index, pickItem(['alternate', 'double', 'paradiddle'])),

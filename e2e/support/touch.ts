@@ -1,14 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
   y: number;
 }
 
-interface DragOptions {
+export interface DragOptions {
   /** Time between touching down and the first move. */
   holdMs?: number;
   stepCount?: number;
+  /** Runs after `holdMs`, before the first move. */
+  beforeMove?: () => Promise<unknown>;
   /** Runs while the finger is still down. */
   beforeRelease?: () => Promise<unknown>;
 }
@@ -26,6 +28,12 @@ export async function tapButton(page: Page, name: string | RegExp): Promise<void
   await getButton(page, name).tap();
 }
 
+/** For counted touches: `tap` alone would scroll to its target without a touch. */
+export async function tapWithoutScrolling(locator: Locator): Promise<void> {
+  await expect(locator).toBeInViewport({ ratio: 0.99 });
+  await locator.tap();
+}
+
 /** Waits until `locator` has stopped moving, then returns its centre. */
 export async function getCenter(locator: Locator): Promise<Point> {
   await locator.scrollIntoViewIfNeeded();
@@ -38,12 +46,13 @@ export async function dragTouch(
   page: Page,
   start: Point,
   end: Point,
-  { holdMs = 0, stepCount = 12, beforeRelease }: DragOptions = {},
+  { holdMs = 0, stepCount = 12, beforeMove, beforeRelease }: DragOptions = {},
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   // The page's own timer: on a busy machine it fires after the app's long-press timer.
   await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
+  await beforeMove?.();
   for (let step = 1; step <= stepCount; step++) {
     const x = start.x + ((end.x - start.x) * step) / stepCount;
     const y = start.y + ((end.y - start.y) * step) / stepCount;

@@ -2,6 +2,8 @@ import type { MeasureRange } from './measure-range';
 import { listMeasures } from './measures';
 import type { ChartContent } from './model';
 
+const EXERCISE_NAME = /^Exercise (\d{1,4})\b/;
+
 export interface Section {
   /** Undefined for the measures before the first section name. */
   name: string | undefined;
@@ -19,4 +21,13 @@ export function listSections(content: ChartContent): Section[] {
     }
   });
   return sections;
+}
+
+/** Returns "Exercise n", numbered after the last exercise that starts before `measureIndex`. */
+export function getNextExerciseName(content: ChartContent, measureIndex: number): string {
+  const previousNumber = listMeasures(content)
+    .slice(0, measureIndex)
+    .map(({ section }) => section?.match(EXERCISE_NAME)?.[1])
+    .findLast((digits) => digits !== undefined);
+  return `Exercise ${Number(previousNumber ?? 0) + 1}`;
 }

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, maxHeight: 96, flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
-    minHeight: 64,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

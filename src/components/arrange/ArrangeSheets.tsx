@@ -15,26 +15,33 @@ export type SheetRequest =
 
 interface ArrangeSheetsProps {
   request: SheetRequest | null;
+  /** Called when a sheet is cancelled or dismissed. */
   onClose: () => void;
+  /** Called when a sheet is confirmed. */
+  onDone?: () => void;
 }
 
 /** The sheets that the measure menu and the range panel lead to. */
-export function ArrangeSheets({ request, onClose }: ArrangeSheetsProps): ReactElement {
+export function ArrangeSheets({
+  request,
+  onClose,
+  onDone = onClose,
+}: ArrangeSheetsProps): ReactElement {
   return (
     <>
       <Sheet isOpen={request?.name === 'hairpin'} onClose={onClose}>
         {request?.name === 'hairpin' && (
-          <HairpinForm initialDraft={request.draft} onClose={onClose} />
+          <HairpinForm initialDraft={request.draft} onCancel={onClose} onDone={onDone} />
         )}
       </Sheet>
       <Sheet isOpen={request?.name === 'repeat'} onClose={onClose}>
-        <RepeatPanel onClose={onClose} />
+        <RepeatPanel onClose={onDone} />
       </Sheet>
       <Sheet isOpen={request?.name === 'timeSig'} onClose={onClose}>
-        <TimeSigPanel onClose={onClose} />
+        <TimeSigPanel onClose={onDone} />
       </Sheet>
       <Sheet isOpen={request?.name === 'sections'} isTall onClose={onClose}>
-        <SectionsPanel onClose={onClose} />
+        <SectionsPanel onClose={onDone} />
       </Sheet>
       <Sheet isOpen={request?.name === 'reorder'} isTall canSwipeToClose={false} onClose={onClose}>
         <ReorderForm onClose={onClose} />

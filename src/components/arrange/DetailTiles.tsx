@@ -13,15 +13,25 @@ import { MarkTextDialog } from './MarkTextDialog';
 interface DetailTilesProps {
   leadingActions: readonly TileAction[];
   onOpenTimeSig: () => void;
+  onCueChanged: () => void;
 }
 
 /** A compact row that ends with the cue and the time signature of the selected measure. */
-export function DetailTiles({ leadingActions, onOpenTimeSig }: DetailTilesProps): ReactElement {
+export function DetailTiles({
+  leadingActions,
+  onOpenTimeSig,
+  onCueChanged,
+}: DetailTilesProps): ReactElement {
   const measureIndex = useEditor((state) => state.selectedMeasureIndex);
   const measure = useEditor(selectSelectedMeasure);
   const timeSig = useEditor((state) => getMeasureTimeSig(state.content, measure));
   const applyEdit = useEditor((state) => state.applyEdit);
   const [isTyping, setIsTyping] = useState(false);
+
+  function changeCue(text: string): void {
+    applyEdit('Cue', (content) => setCue(content, measureIndex, text));
+    onCueChanged();
+  }
 
   const actions: TileAction[] = [
     ...leadingActions,
@@ -43,7 +53,7 @@ export function DetailTiles({ leadingActions, onOpenTimeSig }: DetailTilesProps)
           label="Text above the measure"
           text={measure.cue}
           maxLength={MAX_CUE_LENGTH}
-          onSubmit={(text) => applyEdit('Cue', (content) => setCue(content, measureIndex, text))}
+          onSubmit={changeCue}
           onClose={() => setIsTyping(false)}
         />
       )}

@@ -15,7 +15,9 @@ import { Card, IconButton, Row } from '@/src/components/controls';
 import { useEditor, useSelectedRange } from '@/src/context/editor-context';
 import { spacing } from '@/src/theme';
 
-import { HAIRPIN_ICONS, HAIRPIN_TYPES, type HairpinDraft } from './hairpin-drafts';
+import { ActionTiles } from './ActionTiles';
+import { listHairpinActions, type HairpinDraft } from './hairpin-drafts';
+import { HAIRPIN_ICONS } from './hairpin-icons';
 import { HAIRPIN_NAMES } from './messages';
 
 interface DynamicsCardProps {
@@ -30,36 +32,35 @@ export function DynamicsCard({ onOpenDraft }: DynamicsCardProps): ReactElement {
   const spans = listHairpinSpans(content).filter((span) => areOverlapping(span, selectedSpan));
 
   return (
-    <Card>
-      {spans.map(({ hairpin: { id, type }, ...span }) => (
-        <View key={id} style={styles.hairpin}>
-          <View style={styles.summary}>
-            <Row
-              icon={HAIRPIN_ICONS[type]}
-              label={capitalize(HAIRPIN_NAMES[type])}
-              description={formatRange(getSpanRange(span))}
-              onPress={() => onOpenDraft({ id, type, span })}
-            />
-          </View>
-          <IconButton
-            icon={Trash2}
-            iconSize={20}
-            color="error"
-            label={`Remove ${HAIRPIN_NAMES[type]}`}
-            onPress={() => applyEdit('Remove hairpin', (chart) => removeHairpin(chart, id))}
-          />
-        </View>
-      ))}
-      {HAIRPIN_TYPES.map((type) => (
-        <Row
-          key={type}
-          icon={HAIRPIN_ICONS[type]}
-          label={`Add ${HAIRPIN_NAMES[type]}`}
-          hasChevron
-          onPress={() => onOpenDraft({ type, span: selectedSpan })}
-        />
-      ))}
-    </Card>
+    <>
+      {spans.length > 0 && (
+        <Card>
+          {spans.map(({ hairpin: { id, type }, ...span }) => (
+            <View key={id} style={styles.hairpin}>
+              <View style={styles.summary}>
+                <Row
+                  icon={HAIRPIN_ICONS[type]}
+                  label={capitalize(HAIRPIN_NAMES[type])}
+                  description={formatRange(getSpanRange(span))}
+                  onPress={() => onOpenDraft({ id, type, span })}
+                />
+              </View>
+              <IconButton
+                icon={Trash2}
+                iconSize={20}
+                color="error"
+                label={`Remove ${HAIRPIN_NAMES[type]}`}
+                onPress={() => applyEdit('Remove hairpin', (chart) => removeHairpin(chart, id))}
+              />
+            </View>
+          ))}
+        </Card>
+      )}
+      <ActionTiles
+        actions={listHairpinActions(selectedSpan, (name) => `Add ${name}`, onOpenDraft)}
+        isCompact
+      />
+    </>
   );
 }
 

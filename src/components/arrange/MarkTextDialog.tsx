@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
-import { PromptDialog } from '@/src/components/controls';
+import { Button, PromptDialog } from '@/src/components/controls';
 
 interface MarkTextDialogProps {
   title: string;
@@ -18,6 +19,21 @@ export function MarkTextDialog({
   maxLength,
   ...dialogProps
 }: MarkTextDialogProps): ReactElement {
+  const { title, onSubmit, onClose } = dialogProps;
+
+  function removeMark(): void {
+    onSubmit('');
+    onClose();
+  }
+
+  function renderRemoveButton(): ReactNode {
+    if (text === '') return null;
+    const label = `Remove ${title.toLowerCase()}`;
+    return (
+      <Button label={label} icon={Trash2} variant="destructive" isCompact onPress={removeMark} />
+    );
+  }
+
   return (
     <PromptDialog
       {...dialogProps}
@@ -25,6 +41,7 @@ export function MarkTextDialog({
       initialText={text}
       lengthLimit={maxLength}
       schema={z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`)}
+      renderAccessory={renderRemoveButton}
     />
   );
 }

@@ -71,6 +71,7 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
           <DetailTiles
             leadingActions={[actions.copy, actions.paste]}
             onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })}
+            onCueChanged={onClose}
           />
           <LimitBanner actions={[actions.insert, actions.paste]} />
         </View>

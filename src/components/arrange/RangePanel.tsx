@@ -12,11 +12,11 @@ import { selectIsSelectingRange, useEditor, useSelectedRange } from '@/src/conte
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { colors, sizes, spacing } from '@/src/theme';
 
-import { ActionTiles, type TileAction } from './ActionTiles';
+import { ActionTiles } from './ActionTiles';
 import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
-import { HAIRPIN_ICONS, HAIRPIN_TYPES } from './hairpin-drafts';
+import { listHairpinActions } from './hairpin-drafts';
 import { LimitBanner } from './LimitBanner';
-import { HAIRPIN_NAMES } from './messages';
+import { RangePresets } from './RangePresets';
 import { RangeSteppers } from './RangeSteppers';
 import { useMeasureActions } from './useMeasureActions';
 
@@ -26,7 +26,7 @@ export function RangePanel(): ReactElement {
   const endRangeSelection = useEditor((state) => state.endRangeSelection);
   const [request, setRequest] = useState<SheetRequest | null>(null);
 
-  function closeSheet(): void {
+  function finishSheet(): void {
     setRequest(null);
     endRangeSelection();
   }
@@ -34,7 +34,7 @@ export function RangePanel(): ReactElement {
   return (
     <>
       {isSelectingRange && <RangeControls onOpenSheet={setRequest} onDone={endRangeSelection} />}
-      <ArrangeSheets request={request} onClose={closeSheet} />
+      <ArrangeSheets request={request} onClose={() => setRequest(null)} onDone={finishSheet} />
     </>
   );
 }
@@ -46,6 +46,7 @@ interface RangeControlsProps {
 
 function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElement {
   const content = useEditor((state) => state.content);
+  const selectRange = useEditor((state) => state.selectRange);
   const range = useSelectedRange();
   const actions = useMeasureActions(onDone);
   useBackButton(useIsFocused(), onDone);
@@ -56,12 +57,9 @@ function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElemen
     icon: Metronome,
     onPress: () => onOpenSheet({ name: 'timeSig' }),
   };
-  const hairpins = HAIRPIN_TYPES.map((type): TileAction => ({
-    label: capitalize(HAIRPIN_NAMES[type]),
-    icon: HAIRPIN_ICONS[type],
-    onPress: () =>
-      onOpenSheet({ name: 'hairpin', draft: { type, span: getRangeSpan(content, range) } }),
-  }));
+  const hairpins = listHairpinActions(getRangeSpan(content, range), capitalize, (draft) =>
+    onOpenSheet({ name: 'hairpin', draft }),
+  );
 
   return (
     <View style={styles.panel}>
@@ -75,10 +73,15 @@ function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElemen
         />
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
-        <RangeSteppers />
-        <AppText variant="description" color="textSecondary" style={styles.hint}>
-          Tap a measure on the staff to select up to it.
+        <RangeSteppers
+          range={range}
+          measureCount={content.measureOrder.length}
+          onChange={selectRange}
+        />
+        <AppText variant="description" color="textSecondary">
+          Tap the last measure on the staff, or pick a length.
         </AppText>
+        <RangePresets content={content} range={range} onChange={selectRange} />
         <LimitBanner actions={[actions.pasteOver, actions.duplicate]} />
         <ActionTiles actions={[actions.copy, actions.pasteOver, actions.duplicate]} />
         <ActionTiles actions={[repeat, ...hairpins]} />

@@ -1,39 +1,38 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useEditor, useSelectedRange } from '@/src/context/editor-context';
-import { spacing } from '@/src/theme';
+import type { MeasureRange } from '@/src/chart/measure-range';
 
-import { MeasureStepper } from './LabelledStepper';
+import { StepperPair } from './StepperPair';
 
-/** Steps either end of the selected range. An end that passes the other takes it along. */
-export function RangeSteppers(): ReactElement {
-  const measureCount = useEditor((state) => state.content.measureOrder.length);
-  const selectRange = useEditor((state) => state.selectRange);
-  const { startIndex, endIndex } = useSelectedRange();
+interface RangeSteppersProps {
+  range: MeasureRange;
+  measureCount: number;
+  onChange: (range: MeasureRange) => void;
+}
+
+/** Steps either end of a range of measures. An end that passes the other moves both. */
+export function RangeSteppers({ range, measureCount, onChange }: RangeSteppersProps): ReactElement {
+  const { startIndex, endIndex } = range;
+  const sharedProps = { min: 0, max: measureCount - 1, formatValue: formatMeasureNumber };
 
   return (
-    <View style={styles.row}>
-      <MeasureStepper
-        label="first measure"
-        measureIndex={startIndex}
-        measureCount={measureCount}
-        onChange={(index) =>
-          selectRange({ startIndex: index, endIndex: Math.max(index, endIndex) })
-        }
-      />
-      <MeasureStepper
-        label="last measure"
-        measureIndex={endIndex}
-        measureCount={measureCount}
-        onChange={(index) =>
-          selectRange({ startIndex: Math.min(index, startIndex), endIndex: index })
-        }
-      />
-    </View>
+    <StepperPair
+      start={{
+        ...sharedProps,
+        label: 'first measure',
+        value: startIndex,
+        onChange: (index) => onChange({ startIndex: index, endIndex: Math.max(index, endIndex) }),
+      }}
+      end={{
+        ...sharedProps,
+        label: 'last measure',
+        value: endIndex,
+        onChange: (index) => onChange({ startIndex: Math.min(index, startIndex), endIndex: index }),
+      }}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-});
+function formatMeasureNumber(measureIndex: number): string {
+  return String(measureIndex + 1);
+}

@@ -1,17 +1,14 @@
 import { range } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { StyleSheet, View } from 'react-native';
+import { reorderItems } from 'react-native-reorderable-list';
 
 import { reorderMeasures } from '@/src/chart/edits/arrangement';
 import { SheetAction, SheetHeader } from '@/src/components/controls';
 import { useEditorStore } from '@/src/context/editor-context';
-import { spacing } from '@/src/theme';
+import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 
-import { REORDER_ROW_HEIGHT, ReorderRow } from './ReorderRow';
-
-/** The list opens with this many rows above the selected measure. */
-const LEADING_ROW_COUNT = 3;
+import { ReorderList } from './ReorderList';
 
 interface ReorderFormProps {
   onClose: () => void;
@@ -22,9 +19,7 @@ export function ReorderForm({ onClose }: ReorderFormProps): ReactElement {
   // A snapshot: the rows hold measure indexes, which content from sync could invalidate.
   const [{ content, selectedMeasureIndex, applyEdit }] = useState(store.getState);
   const [measureIndexes, setMeasureIndexes] = useState(() => range(content.measureOrder.length));
-  // FlatList leaves the rows above `initialScrollIndex` blank if it cannot scroll that far.
-  const visibleRowCount = Math.floor(useWindowDimensions().height / REORDER_ROW_HEIGHT);
-  const lastScrollIndex = measureIndexes.length - visibleRowCount;
+  const [listSize, handleLayout] = useLayoutSize();
 
   function moveRow(fromIndex: number, toIndex: number): void {
     setMeasureIndexes((indexes) => reorderItems(indexes, fromIndex, toIndex));
@@ -43,39 +38,21 @@ export function ReorderForm({ onClose }: ReorderFormProps): ReactElement {
         leading={<SheetAction label="Cancel" onPress={onClose} />}
         trailing={<SheetAction label="Confirm" isPrimary onPress={confirmOrder} />}
       />
-      <ReorderableList
-        role="list"
-        data={measureIndexes}
-        keyExtractor={String}
-        renderItem={({ item: measureIndex, index }) => (
-          <ReorderRow
+      <View testID="reorder-viewport" onLayout={handleLayout} style={styles.list}>
+        {listSize && (
+          <ReorderList
             content={content}
-            measureIndex={measureIndex}
-            rowIndex={index}
-            isSelected={measureIndex === selectedMeasureIndex}
+            measureIndexes={measureIndexes}
+            selectedMeasureIndex={selectedMeasureIndex}
+            height={listSize.height}
             onMove={moveRow}
           />
         )}
-        onReorder={({ from, to }) => moveRow(from, to)}
-        getItemLayout={(_, index) => ({
-          index,
-          length: REORDER_ROW_HEIGHT,
-          offset: REORDER_ROW_HEIGHT * index,
-        })}
-        initialScrollIndex={Math.max(
-          0,
-          Math.min(selectedMeasureIndex - LEADING_ROW_COUNT, lastScrollIndex),
-        )}
-        windowSize={5}
-        shouldUpdateActiveItem
-        style={styles.list}
-        contentContainerStyle={styles.rows}
-      />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  rows: { paddingBottom: spacing.sm },
 });

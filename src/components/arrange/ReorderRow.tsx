@@ -8,13 +8,12 @@ import type { ChartContent } from '@/src/chart/model';
 import { AppText } from '@/src/components/controls';
 import { NotationThumbnail } from '@/src/components/staff/NotationThumbnail';
 import { playSelectionHaptic } from '@/src/services/haptics';
-import { colors, radii, sizes, spacing } from '@/src/theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '@/src/theme';
 
 import { MoveButtons } from './MoveButtons';
 
 const THUMBNAIL_HEIGHT = 66;
 const LONG_PRESS_DELAY_MS = 250;
-const MAX_ROW_FONT_SCALE = 1.3;
 
 export const REORDER_ROW_HEIGHT = 80;
 
@@ -24,6 +23,7 @@ interface ReorderRowProps {
   measureIndex: number;
   rowIndex: number;
   isSelected: boolean;
+  canStartDrag: () => boolean;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
@@ -33,6 +33,7 @@ export function ReorderRow({
   measureIndex,
   rowIndex,
   isSelected,
+  canStartDrag,
   onMove,
 }: ReorderRowProps): ReactElement {
   const drag = useReorderableDrag();
@@ -41,6 +42,7 @@ export function ReorderRow({
   const measureNumber = measureIndex + 1;
 
   function startDrag(): void {
+    if (!canStartDrag()) return;
     playSelectionHaptic();
     drag();
   }
@@ -59,7 +61,7 @@ export function ReorderRow({
             <AppText
               variant="value"
               color={isSelected ? 'accent' : 'text'}
-              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.bar}
             >
               {measureNumber}
             </AppText>
@@ -68,7 +70,7 @@ export function ReorderRow({
                 variant="smallLabel"
                 color="textSecondary"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScales.bar}
               >
                 {section}
               </AppText>
@@ -89,8 +91,10 @@ export function ReorderRow({
           itemCount={content.measureOrder.length}
           onMove={(toIndex) => onMove(rowIndex, toIndex)}
         />
+        {/* Screen readers use the move buttons instead. */}
         <Pressable
-          aria-label={`Drag measure ${measureNumber}`}
+          aria-hidden
+          testID={`grip-${measureNumber}`}
           onPressIn={startDrag}
           style={styles.grip}
         >

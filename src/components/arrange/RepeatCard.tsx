@@ -14,20 +14,22 @@ import {
   setRepeatEnd,
   setRepeatStart,
 } from '@/src/chart/edits/marks';
+import { formatRange } from '@/src/chart/measure-range';
 import { getMeasureAt, listRangeMeasures } from '@/src/chart/measures';
 import { MAX_REPEAT_COUNT, MIN_REPEAT_COUNT, type Measure } from '@/src/chart/model';
+import { listRepeats } from '@/src/chart/repeats';
 import {
   Banner,
   Card,
   Row,
   SegmentedControl,
-  Stepper,
+  StepperRow,
   SwitchRow,
   type Segment,
 } from '@/src/components/controls';
 import { useEditor, useSelectedRange } from '@/src/context/editor-context';
 
-import { findEndingHint } from './messages';
+import { findRepeatHint } from './messages';
 
 const ENDING_SEGMENTS: readonly Segment<Measure['ending'] | null>[] = [
   { value: null, label: 'None', accessibilityLabel: 'No ending' },
@@ -43,9 +45,10 @@ export function RepeatCard(): ReactElement {
   const { startIndex, endIndex } = range;
   const isSingleMeasure = startIndex === endIndex;
   const { repeatStart } = getMeasureAt(content, startIndex);
-  const { repeatEnd, repeatCount } = getMeasureAt(content, endIndex);
+  const { repeatEnd } = getMeasureAt(content, endIndex);
+  const repeat = listRepeats(content).find((candidate) => candidate.endIndex === endIndex);
   const endings = uniq(listRangeMeasures(content, range).map((measure) => measure.ending));
-  const endingHint = findEndingHint(content, endIndex);
+  const hint = findRepeatHint(content, range);
 
   return (
     <>
@@ -77,21 +80,18 @@ export function RepeatCard(): ReactElement {
             }
           />
         )}
-        {repeatEnd && (
-          <Row
+        {repeat && (
+          <StepperRow
             icon={Repeat}
-            label="Times played"
-            trailing={
-              <Stepper
-                label="times played"
-                value={repeatCount}
-                min={MIN_REPEAT_COUNT}
-                max={MAX_REPEAT_COUNT}
-                formatValue={(count) => `×${count}`}
-                onChange={(count) =>
-                  applyEdit('Repeat count', (chart) => setRepeatCount(chart, endIndex, count))
-                }
-              />
+            title="Times played"
+            description={formatRange(repeat)}
+            label="times played"
+            value={repeat.count}
+            min={MIN_REPEAT_COUNT}
+            max={MAX_REPEAT_COUNT}
+            formatValue={(count) => `×${count}`}
+            onChange={(count) =>
+              applyEdit('Repeat count', (chart) => setRepeatCount(chart, endIndex, count))
             }
           />
         )}
@@ -112,7 +112,7 @@ export function RepeatCard(): ReactElement {
           }
         />
       </Card>
-      {endingHint && <Banner tone="info" message={endingHint} />}
+      {hint && <Banner tone="info" message={hint} />}
     </>
   );
 }

@@ -17,6 +17,7 @@ interface SectionRowProps {
   isSelected: boolean;
   index: number;
   sectionCount: number;
+  canDuplicate: boolean;
   onJump: () => void;
   onDuplicate: () => void;
   onMove: (toIndex: number) => void;
@@ -28,6 +29,7 @@ export function SectionRow({
   isSelected,
   index,
   sectionCount,
+  canDuplicate,
   onJump,
   onDuplicate,
   onMove,
@@ -53,7 +55,12 @@ export function SectionRow({
         </AppText>
       </Pressable>
       <MoveButtons itemName={name} index={index} itemCount={sectionCount} onMove={onMove} />
-      <IconButton icon={CopyPlus} label={`Duplicate ${name}`} onPress={onDuplicate} />
+      <IconButton
+        icon={CopyPlus}
+        label={`Duplicate ${name}`}
+        isDisabled={!canDuplicate}
+        onPress={onDuplicate}
+      />
     </View>
   );
 }

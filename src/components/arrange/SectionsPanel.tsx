@@ -6,14 +6,15 @@ import { duplicateSection, moveSection } from '@/src/chart/edits/sections';
 import { getRangeLength, isInRange } from '@/src/chart/measure-range';
 import { canAddMeasures } from '@/src/chart/measures';
 import { countPlayedMeasures, formatPlayedMeasureCount, listRepeats } from '@/src/chart/repeats';
-import { listSections } from '@/src/chart/sections';
-import { AppText, EmptyState, useToast } from '@/src/components/controls';
+import { listSections, type Section } from '@/src/chart/sections';
+import { AppText, Banner, EmptyState } from '@/src/components/controls';
 import { useEditor } from '@/src/context/editor-context';
 import { useServices } from '@/src/context/services-context';
 import { spacing } from '@/src/theme';
 
 import { EditSheetHeader } from './EditSheetHeader';
 import { MEASURE_LIMIT_MESSAGE } from './messages';
+import { SectionChips } from './SectionChips';
 import { SectionRow } from './SectionRow';
 
 interface SectionsPanelProps {
@@ -26,9 +27,12 @@ export function SectionsPanel({ onClose }: SectionsPanelProps): ReactElement {
   const applyEdit = useEditor((state) => state.applyEdit);
   const selectMeasure = useEditor((state) => state.selectMeasure);
   const { createId } = useServices();
-  const showToast = useToast();
   const sections = listSections(content);
   const repeats = listRepeats(content);
+
+  function canDuplicate({ range }: Section): boolean {
+    return canAddMeasures(content, getRangeLength(range));
+  }
 
   function jumpToSection(sectionIndex: number): void {
     selectMeasure(sections[sectionIndex].range.startIndex);
@@ -37,13 +41,8 @@ export function SectionsPanel({ onClose }: SectionsPanelProps): ReactElement {
 
   function duplicateSectionAt(sectionIndex: number): void {
     const { range } = sections[sectionIndex];
-    const measureCount = getRangeLength(range);
-    if (!canAddMeasures(content, measureCount)) {
-      showToast(MEASURE_LIMIT_MESSAGE);
-      return;
-    }
     applyEdit('Duplicate section', (chart) => duplicateSection(chart, sectionIndex, createId), {
-      selectedMeasureIndex: range.endIndex + measureCount,
+      selectedMeasureIndex: range.endIndex + getRangeLength(range),
     });
   }
 
@@ -62,6 +61,7 @@ export function SectionsPanel({ onClose }: SectionsPanelProps): ReactElement {
               isSelected={isInRange(section.range, selectedMeasureIndex)}
               index={index}
               sectionCount={sections.length}
+              canDuplicate={canDuplicate(section)}
               onJump={() => jumpToSection(index)}
               onDuplicate={() => duplicateSectionAt(index)}
               onMove={(toIndex) =>
@@ -69,6 +69,11 @@ export function SectionsPanel({ onClose }: SectionsPanelProps): ReactElement {
               }
             />
           )}
+          ListHeaderComponent={
+            sections.every(canDuplicate) ? null : (
+              <Banner tone="info" message={MEASURE_LIMIT_MESSAGE} />
+            )
+          }
           ListFooterComponent={
             <AppText variant="metadata" color="textSecondary" style={styles.total}>
               Measures played: {formatPlayedMeasureCount(countPlayedMeasures(content))}
@@ -79,8 +84,10 @@ export function SectionsPanel({ onClose }: SectionsPanelProps): ReactElement {
         <EmptyState
           icon={ListMusic}
           title="No sections yet"
-          message="Select the measure where a verse or chorus starts, then name it in the Measure menu."
-        />
+          message={`Pick a name to start one at measure ${selectedMeasureIndex + 1}. The Measure menu has the same names.`}
+        >
+          <SectionChips />
+        </EmptyState>
       )}
     </>
   );

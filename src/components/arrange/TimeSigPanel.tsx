@@ -25,10 +25,11 @@ export function TimeSigPanel({ onClose }: TimeSigPanelProps): ReactElement {
     listRangeMeasures(content, range).map((measure) => getMeasureTimeSig(content, measure)),
   );
 
-  function changeTimeSig(timeSig: TimeSig): void {
-    void applyConfirmedEdit(`Change to ${timeSig}`, (chart) =>
+  async function changeTimeSig(timeSig: TimeSig): Promise<void> {
+    const isApplied = await applyConfirmedEdit(`Change to ${timeSig}`, (chart) =>
       setRangeTimeSig(chart, range, timeSig),
     );
+    if (isApplied) onClose();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { isInEnding } from '@/src/chart/endings';
 import { getSpanRange, type HairpinSpan } from '@/src/chart/hairpin-spans';
-import { formatRange } from '@/src/chart/measure-range';
+import { formatRange, type MeasureRange } from '@/src/chart/measure-range';
 import { getMeasureAt } from '@/src/chart/measures';
 import { MAX_MEASURE_COUNT, type ChartContent, type HairpinType } from '@/src/chart/model';
 import { listRepeats } from '@/src/chart/repeats';
@@ -11,6 +11,8 @@ export const HAIRPIN_NAMES: Readonly<Record<HairpinType, string>> = {
   cresc: 'crescendo',
   dim: 'diminuendo',
 };
+
+const UNMATCHED_START_HINT = 'Now turn on “Ends here” in the last measure to repeat.';
 
 const ENDING_HINTS = {
   1: 'A first ending takes effect when a repeat ends on its last measure.',
@@ -25,9 +27,12 @@ export function describeHairpins(spans: readonly HairpinSpan[]): string {
   return `the ${HAIRPIN_NAMES[span.hairpin.type]} in ${measures}`;
 }
 
-/** Explains an ending that has no effect. Returns undefined for any other measure. */
-export function findEndingHint(content: ChartContent, measureIndex: number): string | undefined {
-  const { ending } = getMeasureAt(content, measureIndex);
-  if (!ending || isInEnding(listRepeats(content), measureIndex)) return undefined;
-  return ENDING_HINTS[ending];
+/** Explains why the ending or the repeat start of `range` has no effect, if that is the case. */
+export function findRepeatHint(content: ChartContent, range: MeasureRange): string | undefined {
+  const repeats = listRepeats(content);
+  const { ending } = getMeasureAt(content, range.endIndex);
+  if (ending && !isInEnding(repeats, range.endIndex)) return ENDING_HINTS[ending];
+  const { repeatStart } = getMeasureAt(content, range.startIndex);
+  const isMatched = repeats.some(({ startIndex }) => startIndex === range.startIndex);
+  return repeatStart && !isMatched ? UNMATCHED_START_HINT : undefined;
 }

@@ -2,7 +2,7 @@ import { buildChart, createIdSequence, renumberMeasures } from '@/test/chart-bui
 
 import { createRange } from '../../measure-range';
 import { countPlayedMeasures } from '../../repeats';
-import { listSections } from '../../sections';
+import { getNextExerciseName, listSections } from '../../sections';
 import { duplicateSection, moveSection } from '../sections';
 
 const SONG = [{}, { section: 'Verse' }, {}, { section: 'Chorus' }];
@@ -14,6 +14,17 @@ describe('listSections', () => {
       { name: 'Verse', range: createRange(1, 2) },
       { name: 'Chorus', range: createRange(3) },
     ]);
+  });
+});
+
+describe('getNextExerciseName', () => {
+  it.each([
+    [0, 'Exercise 1'],
+    [2, 'Exercise 5'],
+  ])('at measure index %i is "%s"', (measureIndex, expectedName) => {
+    const chart = buildChart([{ section: 'Exercise 4: flams' }, { section: 'Solo' }, {}]);
+
+    expect(getNextExerciseName(chart, measureIndex)).toBe(expectedName);
   });
 });
 

@@ -8,8 +8,11 @@ import { renderApp } from '@/test/render-app';
 const MEASURES = [{ kick: 'x' }, { snare: 'x--- ---- ---- x' }, { ride: 'x' }];
 const MEASURE_HEADING = /^Measure \d+ of/;
 
-// The reorderable list calls this hook, which Reanimated's own mock lacks.
-jest.requireMock('react-native-reanimated').useComposedEventHandler = jest.fn();
+// The reorderable list needs one hook that Reanimated's mock lacks, and calls its animated ref.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useComposedEventHandler: jest.fn(),
+  useAnimatedRef: () => jest.fn(),
+});
 
 async function renderEditor(content = buildChart(MEASURES)) {
   const services = createFakeServices();
@@ -29,6 +32,10 @@ function expectLabel(label) {
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 }
 
+function expectHeading(name) {
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+}
+
 describe('measure menu', () => {
   it('does not offer to delete the only measure', async () => {
     await renderEditor(buildChart([{}]));
@@ -36,6 +43,16 @@ describe('measure menu', () => {
     await pressButtons('Measure menu');
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  });
+
+  it('disables the actions that add a measure at the limit, and says why', async () => {
+    await renderEditor(buildChart(Array(500).fill({})));
+
+    await pressButtons('Measure menu');
+
+    expect(screen.getByRole('button', { name: 'Duplicate' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Insert' })).toBeDisabled();
+    expect(screen.getByText('A chart holds at most 500 measures.')).toBeOnTheScreen();
   });
 
   it('removes a section name on a second tap of its chip', async () => {
@@ -57,6 +74,23 @@ describe('measure menu', () => {
     expect(screen.getByText('Use at most 80 characters.')).toBeOnTheScreen();
   });
 
+  it('removes a cue', async () => {
+    await renderEditor(buildChart([{ cue: 'stop on 4' }]));
+
+    await pressButtons('Measure menu', 'Cue', 'Remove cue', 'Measure menu', 'Cue');
+
+    expect(screen.getByLabelText('Text above the measure')).toHaveDisplayValue('');
+  });
+
+  it('asks for the end of a repeat that has only a start', async () => {
+    await renderEditor();
+    await pressButtons('Measure menu');
+
+    await pressControl('switch', 'Starts here');
+
+    expect(screen.getByText(/^Now turn on “Ends here”/)).toBeOnTheScreen();
+  });
+
   it('refuses a hairpin whose ends meet', async () => {
     const hairpins = [buildHairpin('cresc', ['m1', 0], ['m1', 1])];
     await renderEditor(buildChart(MEASURES, { hairpins }));
@@ -74,8 +108,12 @@ describe('Reorder sheet', () => {
     ['Cancel', /^Measure 1 of 3/],
   ])('after a move and %s, the selected measure reads %s', async (action, expectedHeading) => {
     await renderEditor();
+    await pressButtons('Measure menu', 'Reorder');
+    fireEvent(screen.getByTestId('reorder-viewport'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    });
 
-    await pressButtons('Measure menu', 'Reorder', 'Move measure 1 down', action);
+    await pressButtons('Move measure 1 down', action);
 
     expectLabel(expectedHeading);
   });
@@ -93,6 +131,27 @@ describe('range selection', () => {
 
     expectLabel(heading);
     expectLabel(padLabel);
+  });
+
+  it.each([
+    ['2 measures', 'Measures 2–3'],
+    ['Section', 'Measures 1–3'],
+    ['All', 'Measures 1–4'],
+  ])('extends measure 2 with the preset "%s" to %s', async (preset, expectedHeading) => {
+    await renderEditor(buildChart([{ section: 'Verse' }, {}, {}, { section: 'Chorus' }]));
+    await pressButtons('Next measure', MEASURE_HEADING);
+
+    await pressControl('radio', preset);
+
+    expectHeading(expectedHeading);
+  });
+
+  it('survives a cancelled hairpin', async () => {
+    await renderEditor();
+
+    await pressButtons(MEASURE_HEADING, 'Increase last measure', 'Crescendo', 'Cancel');
+
+    expectHeading('Measures 1–2');
   });
 
   it('pastes one measure over each measure of the range', async () => {
