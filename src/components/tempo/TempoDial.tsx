@@ -2,15 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clampBpm } from '@/src/chart/edits/settings';
 import { MAX_BPM, MIN_BPM } from '@/src/chart/model';
-import { playSelectionHaptic } from '@/src/services/haptics';
 
 import { DialFace } from './DialFace';
-import { clampBpm, getDraggedBpm } from './tempo-input';
 import { TempoDialog } from './TempoDialog';
+import { useTempoDrag } from './useTempoDrag';
 
 const LONG_PRESS_MS = 450;
-const MIN_DRAG_DISTANCE = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 interface TempoDialProps {
@@ -21,16 +20,8 @@ interface TempoDialProps {
 
 /** Drag up or right for a faster tempo. A tap or long press opens numeric entry. */
 export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
-  const [drag, setDrag] = useState<{ key: symbol; startBpm: number } | null>(null);
+  const { panGesture, isPressed } = useTempoDrag(bpm, onChange);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function updateDrag(distance: number): void {
-    if (!drag) return;
-    const draggedBpm = getDraggedBpm(drag.startBpm, distance);
-    if (draggedBpm === bpm) return;
-    playSelectionHaptic();
-    onChange(draggedBpm, drag.key);
-  }
 
   function openDialog(): void {
     setIsDialogOpen(true);
@@ -44,12 +35,7 @@ export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
   }
 
   const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(MIN_DRAG_DISTANCE)
-      .onBegin(() => setDrag({ key: Symbol(), startBpm: bpm }))
-      .onUpdate((event) => updateDrag(event.translationX - event.translationY))
-      .onFinalize(() => setDrag(null)),
+    panGesture,
     Gesture.LongPress().runOnJS(true).minDuration(LONG_PRESS_MS).onStart(openDialog),
     Gesture.Tap().runOnJS(true).onStart(openDialog),
   );
@@ -59,7 +45,8 @@ export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives `role="slider"` no adjustable trait.
+          accessibilityRole="adjustable"
           aria-label="Tempo"
           aria-valuemin={MIN_BPM}
           aria-valuemax={MAX_BPM}
@@ -68,7 +55,7 @@ export function TempoDial({ bpm, onChange }: TempoDialProps): ReactElement {
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
         >
-          <DialFace bpm={bpm} isActive={drag !== null} />
+          <DialFace bpm={bpm} isActive={isPressed} />
         </View>
       </GestureDetector>
       {isDialogOpen && (

@@ -1,6 +1,6 @@
-import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
+import { clampBpm } from '@/src/chart/edits/settings';
 import { MAX_BPM, MIN_BPM } from '@/src/chart/model';
 
 const POINTS_PER_BPM = 4;
@@ -21,11 +21,30 @@ export const bpmTextSchema = z
   .transform(Number)
   .refine((bpm) => bpm >= MIN_BPM && bpm <= MAX_BPM, BPM_MESSAGE);
 
-export function clampBpm(bpm: number): number {
-  return clamp(Math.round(bpm), MIN_BPM, MAX_BPM);
+interface TempoDrag {
+  startAt: (bpm: number) => void;
+  /** `distance` is signed. Returns undefined while the tempo stays the same. */
+  moveTo: (distance: number) => { bpm: number; dragKey: symbol } | undefined;
 }
 
-/** A short drag sets single steps, and a long one reaches either limit. `distance` is signed. */
+export function createTempoDrag(): TempoDrag {
+  let startBpm = MIN_BPM;
+  let step = { bpm: startBpm, dragKey: Symbol() };
+  return {
+    startAt(bpm) {
+      startBpm = bpm;
+      step = { bpm, dragKey: Symbol() };
+    },
+    moveTo(distance) {
+      const bpm = getDraggedBpm(startBpm, distance);
+      if (bpm === step.bpm) return undefined;
+      step = { ...step, bpm };
+      return step;
+    },
+  };
+}
+
+/** A short drag sets single steps, and a long one reaches either limit. */
 export function getDraggedBpm(startBpm: number, distance: number): number {
   const acceleration = 1 + Math.abs(distance) / DRAG_DOUBLING_DISTANCE;
   return clampBpm(startBpm + (distance / POINTS_PER_BPM) * acceleration);
