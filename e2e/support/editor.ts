@@ -90,7 +90,7 @@ export async function insertPattern(
 
   const insertButton = getButton(page, `Insert ${name}`);
   await getButton(page, /^Insert /)
-    .nth(3)
+    .first()
     .waitFor();
   if (!(await isInside(insertButton, list))) {
     const filter = page.getByRole('radiogroup', { name: 'Category' });

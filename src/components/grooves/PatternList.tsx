@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { uniq } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow } from '@/src/components/controls';
@@ -14,16 +14,26 @@ import type { InsertOptions } from './insert-options';
 import { PatternRow } from './PatternRow';
 import { usePatternInsertion } from './usePatternInsertion';
 
+/** About one row, since each row engraves a thumbnail. */
+const DRAW_DISTANCE = 130;
+
 interface PatternListProps {
   options: InsertOptions;
   onChange: (changes: Partial<InsertOptions>) => void;
   onInserted: () => void;
+  /** Scrolls with the list, above its filter. */
+  controls?: ReactNode;
 }
 
-export function PatternList({ options, onChange, onInserted }: PatternListProps): ReactElement {
-  const { collectionName } = options;
+export function PatternList({
+  options,
+  onChange,
+  onInserted,
+  controls,
+}: PatternListProps): ReactElement {
+  const { collectionName, categories } = options;
   const { timeSig, getDisabledReason, applyPattern } = usePatternInsertion(options);
-  const [category, setCategory] = useState<string>();
+  const category = categories[collectionName];
   const patterns = listPatterns(collectionName, timeSig);
 
   function handleInsert(pattern: Pattern): void {
@@ -33,20 +43,23 @@ export function PatternList({ options, onChange, onInserted }: PatternListProps)
   }
 
   const header = (
-    <View style={styles.header}>
-      <CategoryFilter
-        categories={uniq(patterns.map((pattern) => pattern.category))}
-        value={category}
-        onChange={setCategory}
-      />
-      {collectionName === 'Rudiments' && (
-        <SwitchRow
-          label="Write its name above it"
-          isOn={options.isRudimentTitled}
-          onChange={(isRudimentTitled) => onChange({ isRudimentTitled })}
+    <>
+      {controls}
+      <View style={styles.header}>
+        <CategoryFilter
+          categories={uniq(patterns.map((pattern) => pattern.category))}
+          value={category}
+          onChange={(value) => onChange({ categories: { ...categories, [collectionName]: value } })}
         />
-      )}
-    </View>
+        {collectionName === 'Rudiments' && (
+          <SwitchRow
+            label="Add the rudiment’s name"
+            isOn={options.isRudimentTitled}
+            onChange={(isRudimentTitled) => onChange({ isRudimentTitled })}
+          />
+        )}
+      </View>
+    </>
   );
 
   return (
@@ -54,6 +67,7 @@ export function PatternList({ options, onChange, onInserted }: PatternListProps)
       testID="pattern-list"
       data={category ? patterns.filter((pattern) => pattern.category === category) : patterns}
       keyExtractor={(pattern) => pattern.name}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       renderItem={({ item: pattern }) => (

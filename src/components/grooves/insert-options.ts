@@ -2,6 +2,8 @@ import type { CollectionName } from './collections';
 
 export interface InsertOptions {
   collectionName: CollectionName;
+  /** The filter of each collection. One without an entry lists every category. */
+  categories: Partial<Record<CollectionName, string>>;
   /** How many measures a groove or rudiment fills. */
   measureCount: number;
   /** Whether a rudiment starts a section that has its name. */
@@ -10,6 +12,7 @@ export interface InsertOptions {
 
 export const DEFAULT_INSERT_OPTIONS: InsertOptions = {
   collectionName: 'Grooves',
+  categories: {},
   measureCount: 1,
   isRudimentTitled: true,
 };

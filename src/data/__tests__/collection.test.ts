@@ -51,6 +51,11 @@ describe('the built-in collection', () => {
     expect(unplayable).toEqual([]);
   });
 
+  it.each(['Linear funk', 'Linear sixteenths'])('never plays two notes together in %s', (name) => {
+    const slots = parsePatternMeasures(findPattern(name))[0].notes.map((note) => note.slot);
+    expect(uniq(slots)).toEqual(slots);
+  });
+
   it.each(RUDIMENTS)('gives each note of $name a sticking', (rudiment) => {
     for (const { notes, stickings } of parsePatternMeasures(rudiment)) {
       expect(stickings?.map(({ slot }) => slot)).toEqual(notes.map(({ slot }) => slot));

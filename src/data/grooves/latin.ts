@@ -24,7 +24,7 @@ export const LATIN_GROOVES: readonly Pattern[] = [
       measures: [
         {
           ride: 'x-xx x-xx x-xx x-xx',
-          snare: 'r-r- -r-r -r-r r-r-',
+          snare: 'r-r- rr-r -r-r -rr-',
           kick: 'x--x x--x x--x x--x',
           hhPedal: '--x- --x- --x- --x-',
         },
@@ -91,6 +91,17 @@ export const LATIN_GROOVES: readonly Pattern[] = [
         },
       ],
     },
+    {
+      name: 'Reggaeton',
+      ...SIXTEENTHS,
+      measures: [
+        {
+          hhClosed: 'x-x- x-x- x-x- x-x-',
+          snare: '---x --x- ---x --x-',
+          kick: 'x--- x--- x--- x---',
+        },
+      ],
+    },
   ]),
   ...defineCategory('Reggae', [
     {
@@ -116,13 +127,13 @@ export const LATIN_GROOVES: readonly Pattern[] = [
       ],
     },
     {
-      name: 'Reggaeton',
-      ...SIXTEENTHS,
+      name: 'Ska',
+      ...EIGHTHS,
       measures: [
         {
-          hhClosed: 'x-x- x-x- x-x- x-x-',
-          snare: '---x --x- ---x --x-',
-          kick: 'x--- x--- x--- x---',
+          hhClosed: '-a -a -a -a',
+          snare: '-- r- -- r-',
+          kick: '-- x- -- x-',
         },
       ],
     },

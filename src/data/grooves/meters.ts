@@ -15,7 +15,7 @@ export const OTHER_METER_GROOVES: readonly Pattern[] = [
       ],
     },
     {
-      name: 'Slip jig',
+      name: 'Gospel waltz',
       timeSig: '9/8',
       subdivision: 8,
       measures: [

@@ -42,13 +42,13 @@ export const DRAG_RUDIMENTS: readonly Pattern[] = defineCategory('Drag', [
     ],
   },
   {
-    name: 'Drag paradiddle 1',
+    name: 'Drag paradiddle #1',
     timeSig: '6/8',
     subdivision: 16,
     measures: [{ snare: 'a-dxxx a-dxxx', sticking: 'R-RLRR L-LRLL' }],
   },
   {
-    name: 'Drag paradiddle 2',
+    name: 'Drag paradiddle #2',
     ...SIXTEENTHS,
     measures: [{ snare: 'a-d- dxxx a-d- dxxx', sticking: 'R-R- RLRR L-L- LRLL' }],
   },

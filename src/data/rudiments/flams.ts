@@ -43,7 +43,7 @@ export const FLAM_RUDIMENTS: readonly Pattern[] = defineCategory('Flam', [
     measures: [{ snare: 'FxxF FxxF FxxF FxxF', sticking: 'RLRL RLRL RLRL RLRL' }],
   },
   {
-    name: 'Swiss army triplet',
+    name: 'Swiss Army triplet',
     ...TRIPLETS,
     measures: [{ snare: 'Fxx Fxx Fxx Fxx', sticking: 'RRL RRL RRL RRL' }],
   },
