@@ -4,6 +4,8 @@ import {
   expectPad,
   expectSelectedMeasure,
   getPad,
+  goToNextMeasure,
+  insertPattern,
   openEditor,
   selectRadio,
   tapPad,
@@ -145,6 +147,29 @@ test('a 500-measure chart scrolls by touch and takes an edit in its last measure
     .toContainEqual({ piece: 'crash', slot: 0, articulation: 'normal' });
 });
 
+test('the staff scrolls to the last of sixteen inserted measures', async ({ page }) => {
+  await openEditor(page, buildChart());
+
+  await insertPattern(page, 'Pop rock', { measureCount: 16 });
+
+  await expect(getButton(page, 'Measure 16')).toBeInViewport({ ratio: 0.95 });
+});
+
+test('a zoomed grid scrolls by touch, and starts the next measure at its first beat', async ({
+  page,
+}) => {
+  await openEditor(page, buildChart());
+  await page.getByRole('switch', { name: 'Zoom' }).tap();
+  const firstPad = getPad(page, 'Ride', '1');
+
+  await dragTouch(page, await getCenter(getPad(page, 'Ride', '2 e')), await getCenter(firstPad));
+  await expect(firstPad).not.toBeInViewport();
+  await goToNextMeasure(page);
+
+  await expect(firstPad).toBeInViewport();
+  await expect(getButton(page, 'Beat 1')).toBeInViewport({ ratio: 0.95 });
+});
+
 test('the staff, all nine rows and the toolbar fit every screen size together', async ({
   page,
 }) => {
@@ -173,12 +198,13 @@ test('while dragging paints, the counts and the row labels scroll the grid', asy
   await page.setViewportSize(SMALL_PHONE);
   await openEditor(page, buildChart([{ timeSig: '5/4', cowbell: 'x', hhPedal: 'x' }]));
   await selectRadio(page, 'Accent');
-  const lastPad = getPad(page, 'Hi-hat foot', '5 a');
+  await expect(getButton(page, 'Hi-hat foot row')).toBeInViewport({ ratio: 0.9 });
+  const lastPad = getPad(page, 'Cowbell', '5 a');
   await expect(lastPad).not.toBeInViewport();
 
   for (const [startName, endName] of [
     ['Beat 4', 'Beat 1'],
-    ['Snare row', 'Crash row'],
+    ['Hi-hat row', 'Kick row'],
   ]) {
     await dragTouch(
       page,
@@ -189,6 +215,6 @@ test('while dragging paints, the counts and the row labels scroll the grid', asy
 
   await expect(lastPad).toBeInViewport({ ratio: 0.9 });
   await expect(getButton(page, 'Beat 5')).toBeInViewport({ ratio: 0.9 });
-  await expect(getButton(page, 'Hi-hat foot row')).toBeInViewport({ ratio: 0.9 });
+  await expect(getButton(page, 'Cowbell row')).toBeInViewport({ ratio: 0.9 });
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });

@@ -10,13 +10,13 @@ import { NoteGrid } from './grid/NoteGrid';
 import { MeasureBar } from './MeasureBar';
 import { RangeArea } from './RangeArea';
 
-/** The height of one system with a section name and stickings. */
-const MIN_STAFF_HEIGHT = 124;
-const GRID_HEIGHT_FRACTION = 0.45;
-// The narrowest widths at which every control keeps a full touch target.
-const TOOLBAR_WIDTH = 360;
-const MEASURE_BAR_WIDTH = 376;
+/** Holds one system; the staff scales down one that has more marks. */
+const MIN_STAFF_HEIGHT = 96;
+const GRID_HEIGHT_FRACTIONS = { portrait: 0.45, landscape: 0.5 };
+/** The narrowest toolbar or measure bar in which every control keeps a full touch target. */
+const MIN_BAR_WIDTH = 372;
 const MIN_SPLIT_WIDTH = 600;
+const MIN_INLINE_TOOLS_WIDTH = 800;
 
 interface EditorLayoutProps {
   banners: ReactNode;
@@ -42,8 +42,12 @@ export function EditorLayout({
   const height = window.height - insets.top - insets.bottom;
 
   const isSplit = isLandscape && !isTablet && width >= MIN_SPLIT_WIDTH;
-  const gridWidth = isSplit ? width - TOOLBAR_WIDTH : width;
-  const gridHeight = isSplit ? height - sizes.header : height * GRID_HEIGHT_FRACTION;
+  const hasInlineTools = isTablet && width >= MIN_INLINE_TOOLS_WIDTH;
+  const gridWidth = isSplit ? width - MIN_BAR_WIDTH : width;
+  const gridHeight = isSplit
+    ? height - sizes.header
+    : height * GRID_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
+  const toolRow = <View style={styles.toolRow}>{toolStrip}</View>;
 
   return (
     <>
@@ -52,7 +56,7 @@ export function EditorLayout({
           <EditorHeader />
         </View>
         {isSplit && (
-          <View style={{ width: Math.max(gridWidth, MEASURE_BAR_WIDTH) }}>
+          <View style={{ width: Math.max(gridWidth, MIN_BAR_WIDTH) }}>
             <MeasureBar />
           </View>
         )}
@@ -62,13 +66,17 @@ export function EditorLayout({
         <View style={isSplit ? styles.staffColumn : styles.staffRow}>
           {isSplit && banners}
           <View style={styles.staff}>{staff}</View>
-          {isSplit && toolStrip}
+          {isSplit && toolRow}
           {isSplit && toolbar}
         </View>
         <RangeArea style={isSplit && styles.fill}>
-          {!isSplit && <MeasureBar />}
-          <NoteGrid width={gridWidth} preferredHeight={gridHeight} />
-          {!isSplit && <View style={styles.toolStrip}>{toolStrip}</View>}
+          {!isSplit && <MeasureBar tools={hasInlineTools ? toolStrip : undefined} />}
+          <NoteGrid
+            width={gridWidth}
+            preferredHeight={gridHeight}
+            style={!isSplit && styles.stackedGrid}
+          />
+          {!isSplit && !hasInlineTools && toolRow}
         </RangeArea>
       </View>
       {!isSplit && toolbar}
@@ -81,10 +89,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   staffRow: { flex: 1, minHeight: MIN_STAFF_HEIGHT },
   staffColumn: {
-    width: TOOLBAR_WIDTH,
+    width: MIN_BAR_WIDTH,
     borderRightWidth: StyleSheet.hairlineWidth,
     borderRightColor: colors.divider,
   },
   staff: { flex: 1, backgroundColor: colors.canvas },
-  toolStrip: { marginTop: spacing.xs },
+  stackedGrid: { marginBottom: spacing.xs },
+  toolRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider },
 });

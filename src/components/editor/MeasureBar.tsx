@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { regridMeasure } from '@/src/chart/edits/grid';
@@ -9,13 +9,18 @@ import { NOTE_LENGTH_NAMES, SUBDIVISIONS } from '@/src/chart/subdivisions';
 import { SubdivisionPicker } from '@/src/components/chart-settings/SubdivisionPicker';
 import { IconButton } from '@/src/components/controls';
 import { useConfirmedEdit } from '@/src/hooks/useConfirmedEdit';
-import { colors, sizes } from '@/src/theme';
+import { colors, sizes, spacing } from '@/src/theme';
 
 import { MeasureNavigator } from './MeasureNavigator';
 import { findBeatGrid } from './state/beat-grids';
 import { useGrid, useShownMeasure, useShownSlotGrid } from './state/grid-context';
 
-export function MeasureBar(): ReactElement {
+interface MeasureBarProps {
+  /** The tool strip, on a screen that is wide enough for both. */
+  tools?: ReactNode;
+}
+
+export function MeasureBar({ tools }: MeasureBarProps): ReactElement {
   const measureSubdivision = useShownMeasure((measure) => measure.subdivision);
   const slotGrid = useShownSlotGrid();
   const beatGrid = findBeatGrid(slotGrid, 'all');
@@ -39,6 +44,7 @@ export function MeasureBar(): ReactElement {
       <MeasureNavigator
         noteLengthName={isAllTriplets ? beatGrid.name : NOTE_LENGTH_NAMES[measureSubdivision]}
       />
+      {tools !== undefined && <View style={styles.tools}>{tools}</View>}
       <SubdivisionPicker
         timeSig={slotGrid.timeSig}
         value={isAllTriplets ? undefined : measureSubdivision}
@@ -64,5 +70,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: colors.card,
   },
+  tools: { flex: 1, paddingRight: spacing.md },
   picker: { width: SUBDIVISIONS.length * sizes.touchTarget, marginLeft: 'auto' },
 });

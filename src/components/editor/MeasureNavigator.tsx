@@ -109,11 +109,11 @@ export function MeasureNavigator({ noteLengthName }: MeasureNavigatorProps): Rea
 }
 
 const styles = StyleSheet.create({
-  navigator: { flex: 1, maxWidth: 200, flexDirection: 'row' },
+  navigator: { width: 184, flexShrink: 1, flexDirection: 'row' },
   heading: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
   headingText: { alignItems: 'center', marginHorizontal: -HEADING_OVERHANG, pointerEvents: 'none' },
   title: { letterSpacing: 0.6 },
   longTitle: { fontSize: 12, letterSpacing: 0.2 },
-  subtitle: { fontSize: 11 },
+  subtitle: { fontSize: 11, letterSpacing: -0.4 },
   pressed: { opacity: opacities.pressed },
 });

@@ -114,9 +114,10 @@ function StripButton({ label, icon, isSelected, onPress }: StripButtonProps): Re
 
 const styles = StyleSheet.create({
   strip: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
     flexDirection: 'row',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.divider,
   },
   tools: { flex: TOOLS.length, flexDirection: 'row' },
   button: {

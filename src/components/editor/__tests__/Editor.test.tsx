@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildChart } from '@/test/chart-builders';
 import { seedChart } from '@/test/chart-records';
@@ -20,6 +22,18 @@ async function pressControls(...labels) {
     fireEvent.press(screen.getByLabelText(label));
     await advanceTime(300);
   }
+}
+
+/** Delivers a whole drag without a render between its events. */
+async function dragGesture(testId, start, end) {
+  act(() => {
+    fireGestureHandler(getByGestureTestId(testId), [
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
+      { state: State.ACTIVE, ...end },
+    ]);
+  });
+  await advanceTime(300);
 }
 
 /** Returns "2 e, ghost" for each filled pad of the row. */
@@ -68,7 +82,53 @@ describe('pads', () => {
   });
 });
 
+describe('a drag with a tool', () => {
+  it('paints the pads that it crosses', async () => {
+    await renderEditor(buildChart([{ subdivision: 4 }], { timeSig: '2/4' }));
+    await pressControls('Accent');
+    await dragGesture('paint', { x: 1, y: 1 }, { x: 2000, y: 1 });
+    expect(listFilledPads('Crash')).toEqual(['1, accent', '2, accent']);
+  });
+
+  it('paints nothing after its long press has opened the pad menu', async () => {
+    await renderEditor();
+    await pressControls('Accent');
+    fireEvent(screen.getByLabelText('Crash, beat 1, empty'), 'longPress');
+    await dragGesture('paint', { x: 1, y: 1 }, { x: 2000, y: 1 });
+    fireEvent.press(screen.getByText('Done'));
+    await advanceTime(300);
+    expect(screen.getByLabelText('Crash, beat 1, empty')).toBeOnTheScreen();
+  });
+});
+
+describe('the tempo dial', () => {
+  it('follows a drag that ends before the next render', async () => {
+    await renderEditor();
+    await dragGesture('tempo-drag', { translationX: 0 }, { translationX: 4 });
+    expect(screen.getByLabelText('Tempo')).toHaveAccessibilityValue({ now: 121 });
+  });
+
+  it('is adjustable by a screen reader', async () => {
+    await renderEditor();
+    const dial = screen.getByRole('adjustable', { name: 'Tempo' });
+    fireEvent(dial, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    expect(dial).toHaveAccessibilityValue({ now: 119 });
+  });
+});
+
 describe('the row menu', () => {
+  it('fills a row of triplets with a shuffle', async () => {
+    await renderEditor(buildChart([{}], { timeSig: '1/4' }));
+    await pressControls('Beat 1', 'Triplets, all beats', 'Ride row', 'Shuffle');
+    expect(listFilledPads('Ride')).toEqual(['1, normal', '1 let, normal']);
+  });
+
+  it('keeps an optional row after clearing it', async () => {
+    await renderEditor(buildChart([{ cowbell: 'x' }]));
+    await pressControls('Cowbell row', 'Clear row');
+    expect(screen.getByLabelText('Cowbell, beat 1, empty')).toBeOnTheScreen();
+  });
+
   it('fills a row with off-beats', async () => {
     await renderEditor(buildChart([{}], { timeSig: '2/4' }));
     await pressControls('Open hi-hat row', 'Off-beats');
@@ -150,6 +210,12 @@ describe('the Grooves sheet', () => {
     await renderEditor();
     await pressControls('Grooves', 'Jazz', 'Insert Jazz ride');
     expect(listFilledPads('Hi-hat foot')).toEqual(['2, normal', '4, normal']);
+  });
+
+  it('keeps the category of each tab for the next opening', async () => {
+    await renderEditor();
+    await pressControls('Grooves', 'Rudiments', 'Roll', 'Insert Double stroke roll', 'Grooves');
+    expect(screen.getByRole('radio', { name: 'Roll' })).toBeChecked();
   });
 
   it('plays a groove until the sheet closes', async () => {

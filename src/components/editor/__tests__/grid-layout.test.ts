@@ -4,7 +4,7 @@ import type { TimeSig } from '@/src/chart/model';
 import { getSlotGrid } from '@/src/chart/slot-grid';
 import { TIME_SIGS } from '@/src/chart/time-signatures';
 
-import { getRowHeight, layOutColumns, listCellsBetween } from '../grid/grid-layout';
+import { getRowHeight, layOutColumns } from '../grid/grid-layout';
 
 const PHONE_WIDTH = 326;
 const SIXTEENTHS = getSlotGrid('4/4', 16);
@@ -69,41 +69,5 @@ describe('layOutColumns', () => {
 describe('getRowHeight', () => {
   it('keeps rows 30 points tall when they do not fit', () => {
     expect(getRowHeight(290, 12)).toBe(30);
-  });
-});
-
-describe('listCellsBetween', () => {
-  // Pads are 20 points wide and 30 points tall.
-  const layout = layOutColumns(SIXTEENTHS, PHONE_WIDTH, false);
-  const rowLayout = { rows: ['tom1', 'snare', 'kick'] as const, rowHeight: 30 };
-
-  function listCellNames(start, end) {
-    return listCellsBetween(layout, rowLayout, [start, end]).map(
-      ({ row, slot }) => `${row} ${slot}`,
-    );
-  }
-
-  it('includes both ends of a drag to the left', () => {
-    expect(listCellNames({ x: 50, y: 45 }, { x: 10, y: 45 })).toEqual([
-      'snare 2',
-      'snare 1',
-      'snare 0',
-    ]);
-  });
-
-  it('follows a diagonal with one cell per slot', () => {
-    expect(listCellNames({ x: 10, y: 15 }, { x: 50, y: 75 })).toEqual([
-      'tom1 0',
-      'snare 1',
-      'kick 2',
-    ]);
-  });
-
-  it('stops at the edge of the grid', () => {
-    expect(listCellNames({ x: 300, y: 75 }, { x: 900, y: 75 })).toEqual(['kick 14', 'kick 15']);
-  });
-
-  it('finds nothing outside the grid', () => {
-    expect(listCellNames({ x: -5, y: 15 }, { x: -5, y: 200 })).toEqual([]);
   });
 });

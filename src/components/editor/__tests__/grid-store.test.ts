@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit';
 
 import { createEditorStore } from '@/src/chart/editor-store';
-import { clearRow } from '@/src/chart/edits/notes';
 import { buildChart, type MeasureSpec } from '@/test/chart-builders';
 
 import { createGridStore, getShownMeasureIndex } from '../state/grid-store';
@@ -16,7 +15,6 @@ function createStores(specs: MeasureSpec[] = [{}, {}, {}]) {
   });
   const gridStore = createGridStore(editorStore);
   return {
-    editor: editorStore.getState(),
     grid: gridStore.getState(),
     getRows: () => gridStore.getState().rows,
     getShownIndex: () =>
@@ -34,13 +32,6 @@ describe('rows', () => {
   it('include the optional rows that any measure uses', () => {
     const { getRows } = createStores([{}, { hhPedal: 'x', sticking: 'R' }]);
     expect(getRows().slice(-3)).toEqual(['kick', 'hhPedal', 'sticking']);
-  });
-
-  it('keep an optional row whose last note is removed', () => {
-    const { editor, grid, getRows } = createStores([{ cowbell: 'x' }]);
-    editor.applyEdit('Clear row', (content) => clearRow(content, 0, 'cowbell'));
-    grid.showUsedRows();
-    expect(getRows()[0]).toBe('cowbell');
   });
 });
 

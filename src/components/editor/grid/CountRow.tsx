@@ -9,10 +9,11 @@ import { colors, radii } from '@/src/theme';
 import { useGrid } from '../state/grid-context';
 import { COUNT_ROW_HEIGHT, type ColumnLayout } from './grid-layout';
 import { PlayingSlotMarker } from './PlayingSlotMarker';
+import { useLabelScale } from './useLabelScale';
 
 const FONT_SIZE = 11;
-/** The advance of a monospace character, as a fraction of the font size. */
-const CHARACTER_WIDTH_EM = 0.62;
+/** The advance of a monospace character and a share of the gap, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.66;
 
 interface CountRowProps {
   layout: ColumnLayout;
@@ -24,8 +25,11 @@ export function CountRow({ layout, playingSlot }: CountRowProps): ReactElement {
   const openMenu = useGrid((state) => state.openMenu);
   const { columns, padWidth } = layout;
   const beats = Object.values(groupBy(columns, (column) => column.beatIndex));
-  const maxLength = Math.max(...columns.map((column) => column.syllable.length));
-  const fontSize = Math.min(FONT_SIZE, padWidth / (maxLength * CHARACTER_WIDTH_EM));
+  const maxFontSize = FONT_SIZE * useLabelScale();
+
+  function getFontSize(syllable: string): number {
+    return Math.min(maxFontSize, padWidth / (syllable.length * CHARACTER_WIDTH_EM));
+  }
 
   return (
     <View style={styles.row}>
@@ -51,7 +55,7 @@ export function CountRow({ layout, playingSlot }: CountRowProps): ReactElement {
                 variant={index === 0 ? 'value' : 'metadata'}
                 color={index === 0 ? 'text' : 'textSecondary'}
                 allowFontScaling={false}
-                style={[styles.count, { width: padWidth, fontSize }]}
+                style={[styles.count, { width: padWidth, fontSize: getFontSize(syllable) }]}
               >
                 {syllable}
               </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useLayoutSize } from '@/src/hooks/useLayoutSize';
 import { spacing } from '@/src/theme';
@@ -12,7 +12,9 @@ import { PadMatrix } from './PadMatrix';
 import { RowLabel } from './RowLabel';
 import { ScrollIndicator } from './ScrollIndicator';
 import { useColumnScroll } from './useColumnScroll';
+import { useLabelScale } from './useLabelScale';
 import { usePlayingSlot } from './usePlayingSlot';
+import { useRowScroll } from './useRowScroll';
 
 const RIGHT_MARGIN = spacing.xs;
 
@@ -27,31 +29,32 @@ interface NoteGridProps {
   width: number;
   /** The grid exceeds this to keep its minimum row height, and scrolls if its parent is too short. */
   preferredHeight: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The pads of one measure, under pinned counts and beside pinned row labels. */
-export function NoteGrid({ width, preferredHeight }: NoteGridProps): ReactElement {
+export function NoteGrid({ width, preferredHeight, style }: NoteGridProps): ReactElement {
   const rows = useGrid((state) => state.rows);
   const isZoomed = useGrid((state) => state.isZoomed);
   const isPainting = useGrid((state) => state.tool !== 'tap');
-  const isFollowingPlayback = useGrid((state) => state.followedMeasureIndex !== null);
   const selectShownMeasure = useGrid((state) => state.selectShownMeasure);
   const slotGrid = useShownSlotGrid();
   const playingSlot = usePlayingSlot();
+  const labelWidth = ROW_LABEL_WIDTH * useLabelScale();
 
-  const layout = layOutColumns(slotGrid, width - ROW_LABEL_WIDTH - RIGHT_MARGIN, isZoomed);
-  const columnScroll = useColumnScroll(layout, playingSlot, isFollowingPlayback);
+  const layout = layOutColumns(slotGrid, width - labelWidth - RIGHT_MARGIN, isZoomed);
+  const columnScroll = useColumnScroll(layout, playingSlot);
 
   const [viewportSize, handleViewportLayout] = useLayoutSize();
-  const rowOffset = useSharedValue(0);
-  const handleRowScroll = useAnimatedScrollHandler((event) => rowOffset.set(event.contentOffset.y));
   const rowHeight = getRowHeight(preferredHeight, rows.length);
   const contentHeight = rowHeight * rows.length;
   const viewportHeight = viewportSize?.height ?? contentHeight;
+  const overflowHeight = Math.max(0, Math.floor(contentHeight - viewportHeight));
+  const rowScroll = useRowScroll(overflowHeight);
 
   return (
-    <View onTouchStart={() => selectShownMeasure()} style={styles.shrinkable}>
-      <View style={styles.counts}>
+    <View onTouchStart={() => selectShownMeasure()} style={[styles.shrinkable, style]}>
+      <View style={{ marginLeft: labelWidth, marginRight: RIGHT_MARGIN }}>
         <Animated.ScrollView
           horizontal
           {...SCROLL_VIEW_PROPS}
@@ -72,7 +75,8 @@ export function NoteGrid({ width, preferredHeight }: NoteGridProps): ReactElemen
       <View onLayout={handleViewportLayout} style={styles.shrinkable}>
         <Animated.ScrollView
           {...SCROLL_VIEW_PROPS}
-          onScroll={handleRowScroll}
+          {...rowScroll.scrollViewProps}
+          scrollEnabled={overflowHeight > 0}
           contentContainerStyle={styles.rows}
         >
           <View>
@@ -89,10 +93,10 @@ export function NoteGrid({ width, preferredHeight }: NoteGridProps): ReactElemen
             <PadMatrix layout={layout} rowHeight={rowHeight} playingSlot={playingSlot} />
           </Animated.ScrollView>
         </Animated.ScrollView>
-        {contentHeight > viewportHeight + 1 && (
+        {overflowHeight > 0 && (
           <ScrollIndicator
             axis="vertical"
-            offset={rowOffset}
+            offset={rowScroll.offset}
             viewportLength={viewportHeight}
             contentLength={contentHeight}
           />
@@ -104,6 +108,5 @@ export function NoteGrid({ width, preferredHeight }: NoteGridProps): ReactElemen
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
-  counts: { marginLeft: ROW_LABEL_WIDTH, marginRight: RIGHT_MARGIN },
   rows: { flexDirection: 'row', paddingRight: RIGHT_MARGIN },
 });

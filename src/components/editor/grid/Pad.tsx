@@ -10,7 +10,7 @@ import { PadSymbol } from './PadSymbol';
 
 const LONG_PRESS_MS = 400;
 const SYMBOL_SCALE = 0.88;
-const MAX_SYMBOL_SIZE = 24;
+const MAX_SYMBOL_SIZE = 26;
 
 interface PadProps {
   row: GridRow;

@@ -21,6 +21,8 @@ export function ScrollIndicator({
   contentLength,
 }: ScrollIndicatorProps): ReactElement {
   const visibleFraction = viewportLength / contentLength;
+  const thumbLength = viewportLength * visibleFraction;
+  const thumbSize = axis === 'horizontal' ? { width: thumbLength } : { height: thumbLength };
   const thumbStyle = useAnimatedStyle(() => {
     const distance = offset.get() * visibleFraction;
     return {
@@ -30,9 +32,7 @@ export function ScrollIndicator({
 
   return (
     <View style={[styles.track, styles[axis]]}>
-      <Animated.View
-        style={[styles.thumb, { flexBasis: viewportLength * visibleFraction }, thumbStyle]}
-      />
+      <Animated.View style={[styles.thumb, thumbSize, thumbStyle]} />
     </View>
   );
 }

@@ -1,9 +1,8 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 
 import { getCountSyllable } from '@/src/chart/counts';
 import { getOffsetInGroup, type SlotGrid } from '@/src/chart/slot-grid';
 
-import type { Cell, GridRow } from '../state/grid-rows';
 import { getSlotName } from './slot-names';
 
 export const ROW_LABEL_WIDTH = 50;
@@ -40,11 +39,6 @@ export interface ColumnLayout {
   isScrollable: boolean;
 }
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
 export function layOutColumns(
   grid: SlotGrid,
   viewportWidth: number,
@@ -78,28 +72,6 @@ export function layOutColumns(
 export function getRowHeight(preferredHeight: number, rowCount: number): number {
   const rowHeight = Math.floor((preferredHeight - COUNT_ROW_HEIGHT) / rowCount);
   return clamp(rowHeight, MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
-}
-
-/** Returns the cells on the line between two points, so that a fast drag skips none. */
-export function listCellsBetween(
-  { columns, padWidth }: ColumnLayout,
-  { rows, rowHeight }: { rows: readonly GridRow[]; rowHeight: number },
-  points: [Point, Point],
-): Cell[] {
-  const [start, end] = points.map(({ x, y }) => ({
-    slot: x < 0 ? -1 : columns.filter((column) => column.x + padWidth <= x).length,
-    rowIndex: Math.floor(y / rowHeight),
-  }));
-  const slotDistance = end.slot - start.slot;
-  const rowDistance = end.rowIndex - start.rowIndex;
-  const stepCount = Math.max(Math.abs(slotDistance), Math.abs(rowDistance));
-
-  return range(stepCount + 1).flatMap((step) => {
-    const fraction = step / Math.max(stepCount, 1);
-    const slot = start.slot + Math.round(slotDistance * fraction);
-    const rowIndex = start.rowIndex + Math.round(rowDistance * fraction);
-    return slot in columns && rowIndex in rows ? [{ row: rows[rowIndex], slot }] : [];
-  });
 }
 
 function getMinPadWidth(slotCount: number, isZoomed: boolean): number {

@@ -14,6 +14,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { useGrid, useShownMeasureIndex } from '../state/grid-context';
 import type { ColumnLayout } from './grid-layout';
 
 type ScrollSource = 'counts' | 'pads';
@@ -34,8 +35,9 @@ interface ColumnScroll {
 export function useColumnScroll(
   { columns, padWidth, contentWidth, viewportWidth }: ColumnLayout,
   playingSlot: DerivedValue<number | null>,
-  isFollowingPlayback: boolean,
 ): ColumnScroll {
+  const isFollowingPlayback = useGrid((state) => state.followedMeasureIndex !== null);
+  const measureIndex = useShownMeasureIndex();
   const countsRef = useAnimatedRef<Animated.ScrollView>();
   const padsRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
@@ -72,6 +74,15 @@ export function useColumnScroll(
       scrollTo(padsRef, maxOffset, 0, false);
     });
   }, [maxOffset, offset, padsRef, source]);
+
+  // Each measure is shown from its first beat.
+  useEffect(() => {
+    scheduleOnUI(() => {
+      if (offset.get() === 0) return;
+      source.set('pads');
+      scrollTo(padsRef, 0, 0, false);
+    });
+  }, [measureIndex, offset, padsRef, source]);
 
   return {
     offset,

@@ -18,10 +18,11 @@ export interface MenuTile {
 
 interface MenuTilesProps {
   tiles: readonly MenuTile[];
-  columnCount?: number;
+  maxColumnCount?: number;
 }
 
-export function MenuTiles({ tiles, columnCount = tiles.length }: MenuTilesProps): ReactElement {
+export function MenuTiles({ tiles, maxColumnCount = 4 }: MenuTilesProps): ReactElement {
+  const columnCount = Math.min(tiles.length, maxColumnCount);
   return (
     <View style={styles.rows}>
       {chunk(tiles, columnCount).map((rowTiles) => (

@@ -43,7 +43,7 @@ export function PadMenu({ cell }: PadMenuProps): ReactElement {
 
   return (
     <>
-      <MenuTiles tiles={tiles} columnCount={Math.min(tiles.length, MAX_COLUMN_COUNT)} />
+      <MenuTiles tiles={tiles} maxColumnCount={MAX_COLUMN_COUNT} />
       <Button
         label="Remove"
         icon={Eraser}

@@ -5,6 +5,8 @@ import { fillStickings, swapHands, type StickingFill } from '@/src/chart/edits/s
 import { AppText, Section } from '@/src/components/controls';
 import { colors, sizes } from '@/src/theme';
 
+import { useShownMeasure } from '../state/grid-context';
+import { getUsedRows } from '../state/grid-rows';
 import { MenuTiles } from './MenuTiles';
 import { useMenuEdit } from './useMenuEdit';
 
@@ -15,6 +17,7 @@ const STICKING_FILLS: readonly { fill: StickingFill; label: string; hands: strin
 ];
 
 export function StickingSection(): ReactElement {
+  const hasStickings = useShownMeasure((measure) => getUsedRows(measure).has('sticking'));
   const applyMenuEdit = useMenuEdit();
   const fillTiles = STICKING_FILLS.map(({ fill, label, hands }) => ({
     label,
@@ -35,7 +38,7 @@ export function StickingSection(): ReactElement {
 
   return (
     <Section label="Sticking">
-      <MenuTiles tiles={[...fillTiles, swapTile]} />
+      <MenuTiles tiles={hasStickings ? [...fillTiles, swapTile] : fillTiles} />
     </Section>
   );
 }

@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { useStore } from 'zustand';
 
-import { getMeasureAt } from '@/src/chart/measures';
-import type { Measure } from '@/src/chart/model';
+import { getMeasureAt, listMeasures } from '@/src/chart/measures';
+import type { ChartContent, Measure } from '@/src/chart/model';
 import { getMeasureGrid, type SlotGrid } from '@/src/chart/slot-grid';
 import { useEditor, useEditorStore } from '@/src/context/editor-context';
 import { usePlayingMeasureIndex } from '@/src/context/player-context';
@@ -35,12 +35,17 @@ export function GridProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     const { showUsedRows, stopFollowing } = store.getState();
     return editorStore.subscribe((state, previous) => {
-      if (state.content.measures !== previous.content.measures) showUsedRows();
+      showUsedRows(listChangedMeasures(previous.content, state.content));
       if (state.selectedMeasureIndex !== previous.selectedMeasureIndex) stopFollowing();
     });
   }, [editorStore, store]);
 
   return <GridContext value={store}>{children}</GridContext>;
+}
+
+function listChangedMeasures(before: ChartContent, after: ChartContent): Measure[] {
+  if (after.measures === before.measures) return [];
+  return listMeasures(after).filter((measure) => measure !== before.measures[measure.id]);
 }
 
 export function useGridStore(): GridStore {

@@ -2,8 +2,16 @@ import { without } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EditorState, EditorStore } from '@/src/chart/editor-store';
+import type { Measure } from '@/src/chart/model';
 
-import { isRowUsed, listVisibleRows, OPTIONAL_ROWS, type Cell, type GridRow } from './grid-rows';
+import {
+  getUsedRows,
+  isRowUsed,
+  listVisibleRows,
+  OPTIONAL_ROWS,
+  type Cell,
+  type GridRow,
+} from './grid-rows';
 import type { Tool } from './tools';
 
 export type GridMenu =
@@ -14,6 +22,8 @@ export interface GridState {
   tool: Tool;
   isZoomed: boolean;
   rows: GridRow[];
+  /** The optional row that was added last, which the grid scrolls into view. */
+  newestRow: GridRow | null;
   menu: GridMenu | null;
   /** The playing measure while the grid follows playback, otherwise null. */
   followedMeasureIndex: number | null;
@@ -21,7 +31,7 @@ export interface GridState {
   toggleZoom: () => void;
   setRowVisible: (row: GridRow, isVisible: boolean) => void;
   /** A row stays visible after its last note is removed, so that no pad moves under a finger. */
-  showUsedRows: () => void;
+  showUsedRows: (measures: readonly Measure[]) => void;
   openMenu: (menu: GridMenu) => void;
   closeMenu: () => void;
   /** Reports the playing measure, or null when stopped. Each new playback is followed again. */
@@ -42,6 +52,7 @@ export function createGridStore(editorStore: EditorStore): GridStore {
     tool: 'tap',
     isZoomed: false,
     rows: listVisibleRows(OPTIONAL_ROWS.filter(isUsed)),
+    newestRow: null,
     menu: null,
     followedMeasureIndex: null,
 
@@ -50,12 +61,14 @@ export function createGridStore(editorStore: EditorStore): GridStore {
 
     setRowVisible(row, isVisible) {
       const { rows } = get();
-      set({ rows: listVisibleRows(isVisible ? [...rows, row] : without(rows, row)) });
+      if (isVisible) set({ rows: listVisibleRows([...rows, row]), newestRow: row });
+      else set({ rows: without(rows, row) });
     },
-    showUsedRows() {
-      const { rows } = get();
-      const missingRows = OPTIONAL_ROWS.filter((row) => !rows.includes(row) && isUsed(row));
-      if (missingRows.length > 0) set({ rows: listVisibleRows([...rows, ...missingRows]) });
+    showUsedRows(measures) {
+      const { rows, setRowVisible } = get();
+      for (const row of without(OPTIONAL_ROWS, ...rows)) {
+        if (measures.some((measure) => getUsedRows(measure).has(row))) setRowVisible(row, true);
+      }
     },
 
     openMenu(menu) {
