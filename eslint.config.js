@@ -95,6 +95,8 @@ module.exports = defineConfig([
     files: ['dev/index.web.tsx'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.wasm$'] }] },
   },
+  // These packages are installed only by `npm run bench:peers`.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['test/jest/*.js'],
