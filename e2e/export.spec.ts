@@ -1,15 +1,13 @@
-import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { parseMidi } from 'midi-file';
 
-import type { ChartContent } from '@/src/chart/model';
 import { GLYPHS } from '@/src/engraving/generated/glyphs';
 import { buildChart } from '@/test/chart-builders';
 
-import { printSharedPdf, shareFile } from './support/export';
+import { getFirstPage, openExport, printSharedPdf, shareFile } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createChart } from './support/library';
-import { seedCharts, setDiskFull } from './support/storage';
+import { setDiskFull } from './support/storage';
 import { dragTouch, getButton, getCenter, tapButton } from './support/touch';
 
 const GROOVE = {
@@ -23,16 +21,6 @@ function buildSong(measureCount: number, title = 'Saturday Funk') {
     range(measureCount).map(() => GROOVE),
     { title },
   );
-}
-
-function getFirstPage(page: Page) {
-  return page.getByLabel('Page 1', { exact: true });
-}
-
-async function openExport(page: Page, content: ChartContent) {
-  const [chartId] = await seedCharts(page, [content]);
-  await page.goto(`/chart/${chartId}/export`);
-  await getFirstPage(page).waitFor();
 }
 
 test('the preview shows the title and the 4/4 marking, and Share hands over the file @acceptance', async ({

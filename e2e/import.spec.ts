@@ -6,6 +6,7 @@ import { exportMidi } from '@/src/formats/midi';
 import { buildChart } from '@/test/chart-builders';
 
 import { expect, test } from './support/fixtures';
+import { chooseFile, previewText } from './support/import';
 import { getChartCard } from './support/library';
 import { readChartRecord } from './support/storage';
 import { getButton, tapButton } from './support/touch';
@@ -24,18 +25,6 @@ SD|------o-----|
 BD|o---------o-|`;
 const LINK =
   'https://example.com/groove/?TimeSig=4/4&Div=8&Title=Open+hats&Tempo=92&H=|xxxo+xxx|&S=|--O---O-|&K=|o---oo--|';
-
-async function chooseFile(page: Page, name: string, data: string | Uint8Array) {
-  const chooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose a file');
-  const buffer = Buffer.from(data);
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-}
-
-async function previewText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Tab or link' }).fill(text);
-  await tapButton(page, 'Preview');
-}
 
 /** Confirms the preview and returns the stored content. */
 async function addToLibrary(page: Page) {

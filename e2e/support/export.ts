@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
+import type { ChartContent } from '@/src/chart/model';
+
+import { seedCharts } from './storage';
 import { tapButton } from './touch';
 
 interface PrintedPage {
@@ -13,6 +16,22 @@ interface PrintedPage {
   text: string;
   pathCount: number;
   imageCount: number;
+}
+
+// PDF.js needs this method to read fonts, and Node 20 lacks it.
+// eslint-disable-next-line no-extend-native
+ArrayBuffer.prototype.transferToFixedLength ??= function (this: ArrayBuffer, byteLength) {
+  return this.slice(0, byteLength);
+};
+
+export function getFirstPage(page: Page): Locator {
+  return page.getByLabel('Page 1', { exact: true });
+}
+
+export async function openExport(page: Page, content: ChartContent): Promise<void> {
+  const [chartId] = await seedCharts(page, [content]);
+  await page.goto(`/chart/${chartId}/export`);
+  await getFirstPage(page).waitFor();
 }
 
 /** Taps the button that shares a file, which the browser preview downloads. */

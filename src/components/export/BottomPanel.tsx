@@ -32,7 +32,7 @@ export function BottomPanel({ pdf, sharing }: BottomPanelProps): ReactElement {
       <ShareFooter pdf={pdf} sharing={sharing}>
         <View style={styles.buttons}>
           <Button
-            label={activeOptionCount > 0 ? `Options · ${activeOptionCount} on` : 'Options'}
+            label={activeOptionCount > 0 ? `Options · ${activeOptionCount}\u00a0on` : 'Options'}
             icon={SlidersHorizontal}
             variant="secondary"
             isCompact

@@ -9,8 +9,8 @@ import { radii, spacing } from '@/src/theme';
 
 import { exportSettings } from './export-settings';
 
-/** A page that would be narrower than this when shown whole scrolls instead. */
-const MIN_READABLE_WIDTH = 440;
+/** A page that would be narrower than this when shown whole fills the width and scrolls. */
+const MIN_READABLE_WIDTH = 240;
 const CAPTION_HEIGHT = 28;
 
 interface PageFrameProps extends PropsWithChildren {
@@ -41,7 +41,8 @@ export function PageFrame({ pageCount, caption, children }: PageFrameProps): Rea
 function fitPages(availableSize: Size, paperSize: PaperSize, pageCount: number): Size {
   const aspectRatio = PAPER_SIZES[paperSize].width / PAPER_SIZES[paperSize].height;
   const wholePageWidth = (availableSize.height - CAPTION_HEIGHT) * aspectRatio;
-  const width = Math.min(availableSize.width, Math.max(wholePageWidth, MIN_READABLE_WIDTH));
+  const isReadable = wholePageWidth >= MIN_READABLE_WIDTH;
+  const width = isReadable ? Math.min(availableSize.width, wholePageWidth) : availableSize.width;
   return { width, height: Math.min(availableSize.height, (pageCount * width) / aspectRatio) };
 }
 

@@ -8,9 +8,7 @@ import { renderPrintHtml } from '@/src/formats/print-html';
 import type { ExportedFile } from '@/src/services/exports';
 
 import { exportSettings } from './export-settings';
-
-/** Lets the screen draw before the engraving starts, and merges quick changes into one print. */
-const GENERATION_DELAY_MS = 150;
+import { RENDER_DELAY_MS } from './render-delay';
 
 export type PdfState =
   | { status: 'generating' }
@@ -47,7 +45,7 @@ export function usePdfExport(): { pdf: PdfState; retryPdf: () => void } {
         isDiskFull: fileStore.isDiskFull(),
       }));
       if (isCurrent) setPdf(result);
-    }, GENERATION_DELAY_MS);
+    }, RENDER_DELAY_MS);
 
     return () => {
       isCurrent = false;

@@ -9,11 +9,9 @@ import type { ExportedFile, ShareOptions } from '@/src/services/exports';
 
 import type { FileFormat } from './file-formats';
 import { getShareFailureMessage } from './messages';
+import { RENDER_DELAY_MS } from './render-delay';
 
 export const PDF_MIME_TYPE = 'application/pdf';
-
-/** Lets the activity indicator draw before a long chart is encoded. */
-const ENCODING_DELAY_MS = 50;
 
 /** `anchorView` is the control that was pressed. */
 export interface Sharing {
@@ -48,7 +46,7 @@ export function useSharing(): Sharing {
   }
 
   async function encodeFile({ extension, encode }: FileFormat): Promise<ExportedFile> {
-    await delay(ENCODING_DELAY_MS);
+    await delay(RENDER_DELAY_MS);
     return exporter.createFile(getExportFileName(content.title, extension), encode(content));
   }
 

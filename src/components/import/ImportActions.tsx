@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartContent } from '@/src/chart/model';
-import { Button, Footer } from '@/src/components/controls';
+import { Button } from '@/src/components/controls';
 import { useRepository } from '@/src/context/library-context';
 import { usePreviewPlayback } from '@/src/hooks/usePreviewPlayback';
-import { spacing } from '@/src/theme';
+
+import { panelStyles } from './panel-styles';
 
 interface ImportActionsProps {
   content: ChartContent;
@@ -27,28 +28,24 @@ export function ImportActions({ content, playbackKey, canAdd }: ImportActionsPro
   }
 
   return (
-    <Footer>
-      <View style={styles.row}>
-        <Button
-          label={isPlaying ? 'Stop' : 'Play'}
-          icon={isPlaying ? CircleStop : CirclePlay}
-          variant="secondary"
-          onPress={() => togglePlayback(content)}
-          style={styles.playButton}
-        />
-        <Button
-          label="Add to library"
-          isDisabled={!canAdd || isAdded}
-          onPress={addChart}
-          style={styles.addButton}
-        />
-      </View>
-    </Footer>
+    <View style={panelStyles.actions}>
+      <Button
+        label={isPlaying ? 'Stop' : 'Play'}
+        icon={isPlaying ? CircleStop : CirclePlay}
+        variant="secondary"
+        onPress={() => togglePlayback(content)}
+        style={styles.playButton}
+      />
+      <Button
+        label="Add to library"
+        isDisabled={!canAdd || isAdded}
+        onPress={addChart}
+        style={panelStyles.fill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
   playButton: { minWidth: 112 },
-  addButton: { flex: 1 },
 });

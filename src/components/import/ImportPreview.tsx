@@ -15,14 +15,14 @@ import type { ImportResult } from '@/src/formats/import-result';
 import { importSource, type ImportFormat, type ImportSource } from '@/src/formats/import-source';
 import { useBackButton } from '@/src/hooks/useBackButton';
 import { useScreenLayout } from '@/src/hooks/useScreenLayout';
-import { sizes, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 import { ImportActions } from './ImportActions';
 import { ImportTempo } from './ImportTempo';
-import { ImportWarnings } from './ImportWarnings';
+import { WarningList, WarningSummary } from './ImportWarnings';
+import { panelStyles } from './panel-styles';
 
 const PLAYBACK_KEY = 'import';
-const SIDE_PANEL_WIDTH = 360;
 
 const FORMAT_NAMES: Readonly<Record<ImportFormat, string>> = {
   chartFile: 'Flamacue chart',
@@ -45,12 +45,12 @@ export function ImportPreview({ source, initialResult, onBack }: ImportPreviewPr
   const showToast = useToast();
   const player = usePlayer();
   const playhead = usePlayhead(PLAYBACK_KEY);
-  const { isLandscape } = useScreenLayout();
+  const { isLandscape, isTablet } = useScreenLayout();
   useBackButton(true, onBack);
 
   const content = { ...result.content, bpm: chosenBpm ?? result.content.bpm };
   const parsedTitle = titleSchema.safeParse(title);
-  const measureCount = formatCount(content.measureOrder.length, 'measure');
+  const lengthText = formatCount(result.content.measureOrder.length, 'measure');
 
   function changeBpm(bpm: number): void {
     player.stop();
@@ -67,25 +67,26 @@ export function ImportPreview({ source, initialResult, onBack }: ImportPreviewPr
     else setResult(newResult);
   }
 
+  const Warnings = isTablet ? WarningList : WarningSummary;
   const staff = <Staff content={content} playhead={playhead} />;
   return (
     <>
       <ScreenHeader
         title="Preview"
-        subtitle={`${FORMAT_NAMES[source.format]} · ${content.timeSig} · ${measureCount}`}
+        subtitle={`${FORMAT_NAMES[source.format]} · ${content.timeSig} · ${lengthText}`}
         onBack={onBack}
       />
-      <View style={styles.columns}>
+      <View style={panelStyles.columns}>
         {isLandscape && staff}
-        <View style={isLandscape ? styles.sidePanel : styles.fill}>
+        <View style={isLandscape ? panelStyles.sidePanel : panelStyles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             style={!isLandscape && styles.topPanel}
-            contentContainerStyle={styles.fields}
+            contentContainerStyle={panelStyles.content}
           >
             <View style={styles.row}>
-              <View style={styles.fill}>
+              <View style={panelStyles.fill}>
                 <TextField
                   label="Title"
                   value={title}
@@ -102,7 +103,7 @@ export function ImportPreview({ source, initialResult, onBack }: ImportPreviewPr
                 <TimeSigPicker value={content.timeSig} onChange={changeTimeSig} />
               </Section>
             )}
-            <ImportWarnings warnings={result.warnings} />
+            {result.warnings.length > 0 && <Warnings warnings={result.warnings} />}
           </ScrollView>
           {!isLandscape && staff}
           <AudioFailureBanner />
@@ -118,16 +119,6 @@ export function ImportPreview({ source, initialResult, onBack }: ImportPreviewPr
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-  sidePanel: { width: SIDE_PANEL_WIDTH },
   topPanel: { flexGrow: 0, maxHeight: '55%' },
-  fields: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
   row: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,18 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Sheet, SheetAction, SheetBody, SheetHeader } from '@/src/components/controls';
 import { spacing } from '@/src/theme';
 
-interface ImportWarningsProps {
+interface WarningsProps {
+  /** Has at least one entry. */
   warnings: readonly string[];
 }
 
-/** Shows the first warning, and all of them in a sheet. */
-export function ImportWarnings({ warnings }: ImportWarningsProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
-  if (warnings.length === 0) return null;
+export function WarningList({ warnings }: WarningsProps): ReactElement {
+  return (
+    <View style={styles.list}>
+      {warnings.map((warning) => (
+        <Banner key={warning} message={warning} />
+      ))}
+    </View>
+  );
+}
 
+/** Shows the first warning, and all of them in a sheet. */
+export function WarningSummary({ warnings }: WarningsProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
   const moreAction = { label: `${warnings.length - 1} more`, onPress: () => setIsOpen(true) };
   return (
     <>
@@ -23,11 +32,7 @@ export function ImportWarnings({ warnings }: ImportWarningsProps): ReactNode {
           trailing={<SheetAction label="Done" isPrimary onPress={() => setIsOpen(false)} />}
         />
         <SheetBody>
-          <View style={styles.list}>
-            {warnings.map((warning) => (
-              <Banner key={warning} message={warning} />
-            ))}
-          </View>
+          <WarningList warnings={warnings} />
         </SheetBody>
       </Sheet>
     </>

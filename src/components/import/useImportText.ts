@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { useConfirm } from '@/src/components/controls';
 
 /** A native text input becomes unresponsive with more, so longer text is imported unseen. */
-const MAX_SHOWN_PASTE_LENGTH = 30_000;
+const MAX_SHOWN_TEXT_LENGTH = 30_000;
 
 export interface ImportText {
   text: string;
   setTypedText: (text: string) => void;
-  /** Shows clipboard text for correction, unless that would replace typed text. */
-  showPastedText: (text: string) => void;
+  /** Shows clipboard or file text for correction, unless that would replace typed text. */
+  showLoadedText: (text: string) => void;
 }
 
 /** Holds the text field's content, and asks before leaving the screen discards typed text. */
@@ -38,9 +38,12 @@ export function useImportText(): ImportText {
   return {
     text,
     setTypedText: (typedText) => setField({ text: typedText, isTyped: true }),
-    showPastedText: (pastedText) => {
-      if (hasTypedText || pastedText.length > MAX_SHOWN_PASTE_LENGTH) return;
-      setField({ text: pastedText, isTyped: false });
+    showLoadedText: (loadedText) => {
+      if (hasTypedText) return;
+      setField({
+        text: loadedText.length > MAX_SHOWN_TEXT_LENGTH ? '' : loadedText,
+        isTyped: false,
+      });
     },
   };
 }

@@ -68,6 +68,17 @@ describe('a picked file', () => {
     expect(JSON.parse(services.fileStore.readFile(getChartPath(newId))!).content).toEqual(CHART);
   });
 
+  it('can be corrected in the text field when it is a tab', async () => {
+    services.documents.pickedDocument = {
+      name: 'tab.txt',
+      bytes: Uint8Array.from(Buffer.from(TAB)),
+    };
+    await renderApp(services, '/import');
+    await pressControl('button', 'Choose a file');
+    await pressControl('button', 'Back');
+    expect(screen.getByLabelText('Tab or link')).toHaveDisplayValue(TAB);
+  });
+
   it('leaves the form usable when the picker is cancelled', async () => {
     await renderApp(services, '/import');
     await pressControl('button', 'Choose a file');
