@@ -65,7 +65,7 @@ test('a measure stays under the finger while its drag scrolls through 500 measur
   // FlatList never unmounts its initial rows, so the drag starts below them.
   await dragRow(page, await getGripCenter(page, 14), AUTOSCROLL_Y, {
     beforeRelease: async () => {
-      await expect(getRow(page, 60)).toBeAttached();
+      await getRow(page, 60).waitFor({ state: 'attached' });
       await expect(getRow(page, 14)).toBeInViewport();
     },
   });

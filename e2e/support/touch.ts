@@ -19,6 +19,8 @@ export interface DragOptions {
 const LONG_PRESS_MS = 1200;
 /** A finger that rests this long before lifting starts no fling. */
 const FLING_TIMEOUT_MS = 120;
+/** Moves carry their own timestamps: on a busy machine their velocity would be measured as 0. */
+const MOVE_INTERVAL_MS = 16;
 
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
@@ -53,10 +55,16 @@ export async function dragTouch(
   // The page's own timer: on a busy machine it fires after the app's long-press timer.
   await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
   await beforeMove?.();
+  const startMs = Date.now();
   for (let step = 1; step <= stepCount; step++) {
     const x = start.x + ((end.x - start.x) * step) / stepCount;
     const y = start.y + ((end.y - start.y) * step) / stepCount;
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+    const timestamp = (startMs + step * MOVE_INTERVAL_MS) / 1000;
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y }],
+      timestamp,
+    });
   }
   await beforeRelease?.();
   // Chromium ignores the next tap while a fling is running.
