@@ -50,19 +50,23 @@ export function SegmentedControl<Value>({
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
+        const isDisabled = segment.disabledReason !== undefined;
         return (
           <Pressable
             key={segment.label}
             role="radio"
             aria-label={segment.accessibilityLabel ?? segment.label}
             aria-checked={isSelected}
-            aria-disabled={segment.disabledReason !== undefined}
+            aria-disabled={isDisabled}
             accessibilityHint={segment.disabledReason}
             onPress={() => selectSegment(segment)}
-            style={[styles.segment, segment.disabledReason !== undefined && styles.disabled]}
+            style={[styles.segment, isDisabled && styles.disabled]}
           >
             {({ pressed }) => (
-              <View style={[styles.face, pressed && styles.pressed, isSelected && styles.selected]}>
+              <View
+                aria-disabled={isDisabled}
+                style={[styles.face, pressed && styles.pressed, isSelected && styles.selected]}
+              >
                 <AppText
                   variant={textVariant}
                   color={isSelected ? 'onAccent' : 'textSecondary'}
