@@ -73,6 +73,7 @@ export function MeasureNavigator({ noteLengthName }: MeasureNavigatorProps): Rea
             color="accent"
             allowFontScaling={false}
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={[styles.title, measureNumber >= 100 && styles.longTitle]}
           >
             Measure {measureNumber}
@@ -82,6 +83,7 @@ export function MeasureNavigator({ noteLengthName }: MeasureNavigatorProps): Rea
             color="textSecondary"
             allowFontScaling={false}
             numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.subtitle}
           >
             {noteLengthName}

@@ -32,7 +32,7 @@ export function InsertControls({ options, onChange }: InsertControlsProps): Reac
       {options.collectionName === 'Fills' ? (
         <View style={styles.fillTarget}>
           <AppText variant="description" color="textSecondary">
-            A fill replaces the end of measure {measureNumber}.
+            A fill replaces the end of measure&nbsp;{measureNumber}.
           </AppText>
         </View>
       ) : (

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow } from '@/src/components/controls';
+import { Card, SwitchRow } from '@/src/components/controls';
 import type { Pattern } from '@/src/data/pattern';
 import { playSelectionHaptic } from '@/src/services/haptics';
 import { spacing } from '@/src/theme';
@@ -52,11 +52,15 @@ export function PatternList({
           onChange={(value) => onChange({ categories: { ...categories, [collectionName]: value } })}
         />
         {collectionName === 'Rudiments' && (
-          <SwitchRow
-            label="Add the rudiment’s name"
-            isOn={options.isRudimentTitled}
-            onChange={(isRudimentTitled) => onChange({ isRudimentTitled })}
-          />
+          <View style={styles.option}>
+            <Card>
+              <SwitchRow
+                label="Add the rudiment’s name"
+                isOn={options.isRudimentTitled}
+                onChange={(isRudimentTitled) => onChange({ isRudimentTitled })}
+              />
+            </Card>
+          </View>
         )}
       </View>
     </>
@@ -84,5 +88,6 @@ export function PatternList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingVertical: spacing.sm },
+  option: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -14,6 +14,8 @@ interface NotationThumbnailProps {
   startMeasureIndex?: number;
   measureCount?: number;
   highlightedMeasureIndexes?: readonly number[];
+  /** Draws in the first render, without waiting for a layout. */
+  width?: number;
   height?: number;
   color?: ColorName;
 }
@@ -24,26 +26,29 @@ export function NotationThumbnail({
   startMeasureIndex = 0,
   measureCount = 2,
   highlightedMeasureIndexes,
+  width: knownWidth,
   height = 56,
   color = 'staffInk',
 }: NotationThumbnailProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
+  const width = knownWidth ?? size?.width;
   const staffSpace = height / THUMBNAIL_HEIGHT;
   const thumbnail =
-    size &&
-    renderThumbnail(content, {
-      startMeasureIndex,
-      measureCount,
-      width: size.width / staffSpace,
-      palette: NOTATION_PALETTE,
-      fontFamily: fonts.regular,
-    });
+    width === undefined
+      ? undefined
+      : renderThumbnail(content, {
+          startMeasureIndex,
+          measureCount,
+          width: width / staffSpace,
+          palette: NOTATION_PALETTE,
+          fontFamily: fonts.regular,
+        });
 
   return (
     <View
       testID="thumbnail"
       aria-hidden
-      onLayout={handleLayout}
+      onLayout={knownWidth === undefined ? handleLayout : undefined}
       style={[styles.thumbnail, { height }]}
     >
       {thumbnail?.measures
@@ -60,7 +65,7 @@ export function NotationThumbnail({
       {thumbnail && (
         <SvgXml
           xml={thumbnail.svg}
-          width={size.width}
+          width={width}
           height={height}
           color={colors[color]}
           style={styles.notation}

@@ -14,6 +14,7 @@ import { getStaffGeometry, listDistinctFrames } from './staff-geometry';
 import { StaffCanvas } from './StaffCanvas';
 import { useAutoScroll } from './useAutoScroll';
 import { usePageTurn } from './usePageTurn';
+import { useParagraphBuilder } from './useParagraphBuilder';
 import { useStaffLayout } from './useStaffLayout';
 import { useStaffScroll } from './useStaffScroll';
 
@@ -25,6 +26,8 @@ interface StaffProps {
   /** A tap turns the page instead of selecting. */
   isPageTurning?: boolean;
   selection?: MeasureRange;
+  /** Scrolled into view shortly before playback reaches it. */
+  upcomingMeasureIndex?: number;
   playhead?: SharedValue<Playhead | null>;
   /** Makes this an editing staff, whose line breaks stay fixed while notes are entered. */
   onSelectMeasure?: (measureIndex: number) => void;
@@ -47,11 +50,13 @@ function StaffViewport({
   isCompact = false,
   isPageTurning = false,
   selection,
+  upcomingMeasureIndex,
   playhead,
   onSelectMeasure,
   onLongPressMeasure,
   size,
 }: StaffProps & { size: Size }): ReactElement {
+  const paragraphBuilder = useParagraphBuilder();
   const [playingMeasureIndex, setPlayingMeasureIndex] = useState<number>();
   useAnimatedReaction(
     () => playhead?.get()?.measureIndex,
@@ -69,19 +74,23 @@ function StaffViewport({
     layout,
     selection,
     playingMeasureIndex,
+    upcomingMeasureIndex,
     isReading: isPageTurning,
   });
   const geometry = getStaffGeometry(layout, scroll.drawnTop, scroll.drawnBottom);
 
   return (
     <>
-      <StaffCanvas
-        geometry={geometry}
-        staffSpace={layout.staffSpace}
-        scrollY={scroll.scrollY}
-        selection={selection}
-        playhead={playingMeasureIndex === undefined ? undefined : playhead}
-      />
+      {paragraphBuilder && (
+        <StaffCanvas
+          geometry={geometry}
+          paragraphBuilder={paragraphBuilder}
+          staffSpace={layout.staffSpace}
+          scrollY={scroll.scrollY}
+          selection={selection}
+          playhead={playingMeasureIndex === undefined ? undefined : playhead}
+        />
+      )}
       <Animated.ScrollView {...scroll.scrollViewProps} indicatorStyle="white">
         <View style={{ height: Math.max(layout.height * layout.staffSpace, size.height) }}>
           {isPageTurning && (

@@ -1,19 +1,18 @@
-import { Canvas, Group, RoundedRect } from '@shopify/react-native-skia';
-import type { ReactElement } from 'react';
+import { Canvas, Group, Picture, type SkParagraphBuilder } from '@shopify/react-native-skia';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { isInRange, type MeasureRange } from '@/src/chart/measure-range';
+import type { MeasureRange } from '@/src/chart/measure-range';
 import type { Playhead } from '@/src/playback/player';
-import { colors, radii } from '@/src/theme';
 
 import { PlayheadHighlight } from './PlayheadHighlight';
-import { listDistinctFrames, type StaffGeometry } from './staff-geometry';
-import { SystemPicture } from './SystemPicture';
-import { useParagraphBuilder } from './useParagraphBuilder';
+import type { StaffGeometry } from './staff-geometry';
+import { createStaffPicture } from './staff-picture';
 
 interface StaffCanvasProps {
   geometry: StaffGeometry;
+  paragraphBuilder: SkParagraphBuilder;
   staffSpace: number;
   scrollY: SharedValue<number>;
   selection?: MeasureRange;
@@ -23,34 +22,28 @@ interface StaffCanvasProps {
 /** One viewport-sized canvas: a canvas as tall as the chart would exceed the GPU's texture limit. */
 export function StaffCanvas({
   geometry,
+  paragraphBuilder,
   staffSpace,
   scrollY,
   selection,
   playhead,
 }: StaffCanvasProps): ReactElement {
-  const paragraphBuilder = useParagraphBuilder();
   const scrollTransform = useDerivedValue(() => [{ translateY: -scrollY.get() }]);
-  const selectedFrames = listDistinctFrames(
-    geometry.frames.filter(({ measureIndex }) => selection && isInRange(selection, measureIndex)),
-  );
+  const picture = createStaffPicture(geometry, selection, paragraphBuilder);
+
+  // Skia's reconciler would apply a new prop a frame later than a shared value.
+  const sharedPicture = useSharedValue(picture);
+  useLayoutEffect(() => {
+    sharedPicture.set(picture);
+  }, [picture, sharedPicture]);
 
   return (
     <Canvas style={styles.canvas}>
       <Group transform={scrollTransform}>
-        {selectedFrames.map(({ measureIndex, rect }) => (
-          <RoundedRect key={measureIndex} {...rect} r={radii.segment} color={colors.accentTint} />
-        ))}
         {playhead && (
           <PlayheadHighlight playhead={playhead} frames={geometry.frames} staffSpace={staffSpace} />
         )}
-        {paragraphBuilder &&
-          geometry.systems.map((system) => (
-            <SystemPicture
-              key={system.systemIndex}
-              {...system}
-              paragraphBuilder={paragraphBuilder}
-            />
-          ))}
+        <Picture picture={sharedPicture} />
       </Group>
     </Canvas>
   );

@@ -10,8 +10,7 @@ const FRAME_ASCENT = 7;
 
 // All coordinates are points within the scrolling content.
 
-export interface PositionedSystem {
-  systemIndex: number;
+interface PositionedSystem {
   items: readonly DisplayItem[];
   /** The y of the top staff line. */
   staffY: number;
@@ -42,7 +41,6 @@ export function getStaffGeometry(layout: StaffLayout, top: number, bottom: numbe
 
     const drawing = layout.getDrawing(systemIndex);
     geometry.systems.push({
-      systemIndex,
       items: drawing.items,
       staffY: y + drawing.staffY * staffSpace,
       scale: (drawing.scale * staffSpace) / PATH_UNITS_PER_SPACE,

@@ -2,11 +2,14 @@ import {
   createPicture,
   Skia,
   type SkCanvas,
+  type SkColor,
   type SkParagraphBuilder,
+  type SkPath,
   type SkPicture,
 } from '@shopify/react-native-skia';
+import { memoize } from 'es-toolkit';
 
-import type { DisplayItem, TextItem } from '@/src/engraving/display-list';
+import type { DisplayItem, Role, TextItem } from '@/src/engraving/display-list';
 import { mergePaths, PATH_UNITS_PER_SPACE } from '@/src/engraving/path-data';
 import { ANCHOR_FRACTIONS } from '@/src/engraving/text';
 import { colors } from '@/src/theme';
@@ -19,6 +22,8 @@ const MAX_EXTENT = 1e6;
 const BOUNDS = { x: -MAX_EXTENT, y: -MAX_EXTENT, width: 2 * MAX_EXTENT, height: 2 * MAX_EXTENT };
 
 const pictureCache = new WeakMap<readonly DisplayItem[], SkPicture>();
+const groupPathCache = new WeakMap<readonly DisplayItem[], SkPath>();
+const parseColor = memoize((color: string) => Skia.Color(color));
 
 /** Returns the recording of a system's display list, in path units, cached by the list's identity. */
 export function getSystemPicture(
@@ -40,14 +45,40 @@ export function getSystemPicture(
 
 function drawShapes(canvas: SkCanvas, items: readonly DisplayItem[]): void {
   const paint = Skia.Paint();
-  for (const { data, color = colors.staffInk } of mergePaths(items, NOTATION_PALETTE)) {
-    const path = Skia.Path.MakeFromSVGString(data);
-    if (!path) throw new Error(`Invalid SVG path data: ${data.slice(0, 80)}`);
-    paint.setColor(Skia.Color(color));
+  const ungroupedItems = items.filter((item) => item.kind !== 'group');
+  for (const { data, color = colors.staffInk } of mergePaths(ungroupedItems, NOTATION_PALETTE)) {
+    const path = parsePath(data);
+    paint.setColor(parseColor(color));
     canvas.drawPath(path, paint);
     path.dispose();
   }
+  for (const group of items.filter((item) => item.kind === 'group')) {
+    paint.setColor(getRoleColor(group.role));
+    canvas.save();
+    canvas.translate(group.x * PATH_UNITS_PER_SPACE, group.y * PATH_UNITS_PER_SPACE);
+    canvas.drawPath(getGroupPath(group.items), paint);
+    canvas.restore();
+  }
   paint.dispose();
+}
+
+function getGroupPath(items: readonly DisplayItem[]): SkPath {
+  let path = groupPathCache.get(items);
+  if (!path) {
+    path = parsePath(mergePaths(items).at(0)?.data ?? '');
+    groupPathCache.set(items, path);
+  }
+  return path;
+}
+
+function parsePath(data: string): SkPath {
+  const path = Skia.Path.MakeFromSVGString(data);
+  if (!path) throw new Error(`Invalid SVG path data: ${data.slice(0, 80)}`);
+  return path;
+}
+
+function getRoleColor(role: Role): SkColor {
+  return parseColor(NOTATION_PALETTE[role] ?? colors.staffInk);
 }
 
 // A paragraph, unlike `canvas.drawText`, falls back to system fonts for CJK and emoji.
@@ -55,7 +86,7 @@ function drawText(canvas: SkCanvas, item: TextItem, paragraphBuilder: SkParagrap
   paragraphBuilder.reset();
   const paragraph = paragraphBuilder
     .pushStyle({
-      color: Skia.Color(NOTATION_PALETTE[item.role] ?? colors.staffInk),
+      color: getRoleColor(item.role),
       fontFamilies: [item.fontStyle],
       fontSize: item.fontSize * PATH_UNITS_PER_SPACE,
     })

@@ -13,6 +13,7 @@ interface AutoScrollOptions {
   layout: StaffLayout;
   selection?: MeasureRange;
   playingMeasureIndex?: number;
+  upcomingMeasureIndex?: number;
   /** After playback or a change of layout, the top measure stays instead of the selection. */
   isReading: boolean;
 }
@@ -20,7 +21,14 @@ interface AutoScrollOptions {
 /** Keeps the playing, selected or top measure in view. */
 export function useAutoScroll(
   { getViewport, scrollToOffset, scrollY }: StaffScroll,
-  { content, layout, selection, playingMeasureIndex, isReading }: AutoScrollOptions,
+  {
+    content,
+    layout,
+    selection,
+    playingMeasureIndex,
+    upcomingMeasureIndex,
+    isReading,
+  }: AutoScrollOptions,
 ): void {
   const previousLayoutRef = useRef(layout);
   const startIndex = selection?.startIndex;
@@ -57,4 +65,5 @@ export function useAutoScroll(
   useEffect(() => revealMeasure(startIndex), [startIndex]);
   useEffect(() => revealMeasure(endIndex), [endIndex]);
   useEffect(() => showCurrentMeasure(), [playingMeasureIndex]);
+  useEffect(() => revealMeasure(upcomingMeasureIndex), [upcomingMeasureIndex]);
 }

@@ -1,9 +1,12 @@
 import { chunk, range } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/src/components/controls';
 import { colors, radii, spacing } from '@/src/theme';
+
+const LARGE_FONT_SCALE = 1.3;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 export interface MenuTile {
   label: string;
@@ -22,7 +25,11 @@ interface MenuTilesProps {
 }
 
 export function MenuTiles({ tiles, maxColumnCount = 4 }: MenuTilesProps): ReactElement {
-  const columnCount = Math.min(tiles.length, maxColumnCount);
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const columnCount = Math.min(
+    tiles.length,
+    isTextLarge ? LARGE_TEXT_COLUMN_COUNT : maxColumnCount,
+  );
   return (
     <View style={styles.rows}>
       {chunk(tiles, columnCount).map((rowTiles) => (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/controls';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { colors, radii } from '@/src/theme';
 
 import { PAD_COLORS, PAD_VALUE_NAMES } from '../grid/pad-appearance';
@@ -14,7 +15,7 @@ import { listPadValues, type PadOperation } from '../state/tools';
 import { usePadEdit } from '../state/usePadEdit';
 import { MenuTiles, type MenuTile } from './MenuTiles';
 
-const MAX_COLUMN_COUNT = 3;
+const MAX_COLUMN_COUNTS = { portrait: 3, landscape: 5 };
 
 interface PadMenuProps {
   cell: Cell;
@@ -24,6 +25,7 @@ export function PadMenu({ cell }: PadMenuProps): ReactElement {
   const currentValue = useShownMeasure((measure) => getRowValues(measure, cell.row)[cell.slot]);
   const closeMenu = useGrid((state) => state.closeMenu);
   const editPad = usePadEdit();
+  const { isLandscape } = useScreenLayout();
 
   function applyOperation(operation: PadOperation): void {
     editPad(cell, operation);
@@ -43,7 +45,10 @@ export function PadMenu({ cell }: PadMenuProps): ReactElement {
 
   return (
     <>
-      <MenuTiles tiles={tiles} maxColumnCount={MAX_COLUMN_COUNT} />
+      <MenuTiles
+        tiles={tiles}
+        maxColumnCount={MAX_COLUMN_COUNTS[isLandscape ? 'landscape' : 'portrait']}
+      />
       <Button
         label="Remove"
         icon={Eraser}

@@ -37,7 +37,7 @@ export function StickingSection(): ReactElement {
   };
 
   return (
-    <Section label="Sticking">
+    <Section label="Sticking pattern">
       <MenuTiles tiles={hasStickings ? [...fillTiles, swapTile] : fillTiles} />
     </Section>
   );

@@ -16,6 +16,12 @@ describe('layOutStaff', () => {
     expect(systems[0].measureCount).toBe(expectedCount);
   });
 
+  it('enlarges a chart that is shorter than one system', () => {
+    const options = { size: { width: 1180, height: 300 }, isEditing: true };
+    const { systems, staffSpace } = layOutStaff(buildChart(Array(4).fill({})), options);
+    expect([systems.length, staffSpace]).toEqual([1, 10]);
+  });
+
   it('shrinks the notation until a whole system fits the viewport', () => {
     const { systems, staffSpace } = layOutStaff(EXERCISE, { size: SHORT_VIEWPORT });
     expect(systems[0].height * staffSpace).toBeCloseTo(SHORT_VIEWPORT.height);
