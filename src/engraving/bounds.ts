@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import type { DisplayItem } from './display-list';
 import { ENGRAVING_DEFAULTS, GLYPHS } from './generated/glyphs';
 import { ANCHOR_FRACTIONS, estimateTextWidth, getTextAscent, getTextDescent } from './text';
@@ -11,8 +9,7 @@ export interface Bounds {
   bottom: number;
 }
 
-/** Groups share their item arrays, of which there is one for each distinct chord or rest. */
-const getGroupBounds = memoize(getUnionBounds);
+const groupBoundsCache = new WeakMap<readonly DisplayItem[], Bounds>();
 
 export function getItemBounds(item: DisplayItem): Bounds {
   const { x, y } = item;
@@ -62,6 +59,15 @@ export function getItemBounds(item: DisplayItem): Bounds {
       };
     }
   }
+}
+
+function getGroupBounds(items: readonly DisplayItem[]): Bounds {
+  let bounds = groupBoundsCache.get(items);
+  if (!bounds) {
+    bounds = getUnionBounds(items);
+    groupBoundsCache.set(items, bounds);
+  }
+  return bounds;
 }
 
 /** For no items, `left` and `top` are Infinity and `right` and `bottom` are -Infinity. */

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { getMeasureGrid } from '@/src/chart/slot-grid';
 
+import { getUnionBounds } from './bounds';
 import { HEAD_CENTER_X } from './chord/noteheads';
 import type { DisplayItem } from './display-list';
 import type { SystemContent } from './score/score';
@@ -9,6 +10,7 @@ import { drawSystem } from './system/draw-system';
 import type { MarkOptions } from './system/marks-above';
 import { getNaturalWidth, getTickX } from './system/spacing';
 import { planSystem } from './system/system-plan';
+import { drawTempoMark } from './system/tempo-mark';
 import type { PositionedMeasure, System } from './system/types';
 
 /** Where a measure is within its system, with the system's `scale` already applied. */
@@ -59,7 +61,8 @@ export function fitSystem(
   };
 
   const maxHeight = box.height - 2 * box.padding;
-  let scale = Math.min(1, box.width / plan.minWidth);
+  const tempoRight = getUnionBounds(drawTempoMark(marks?.tempo, marks?.swing)).right;
+  let scale = Math.min(1, box.width / Math.max(plan.minWidth, tempoRight));
   let system = drawAtScale(scale);
   // A new scale moves the notes under the marks, so the height can change with it.
   while ((system.bottom - system.top) * scale > maxHeight + HEIGHT_TOLERANCE) {

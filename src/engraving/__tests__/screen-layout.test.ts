@@ -89,6 +89,12 @@ describe('systems', () => {
     expect(measures[0].right).toBeCloseTo(40);
   });
 
+  test('a swing mark that is wider than the screen is scaled to fit', () => {
+    const content = buildChart([{ timeSig: '1/4' }], { swing: { subdivision: 8, percent: 10 } });
+    const drawing = layoutScreen(content, { width: 20 }).getDrawing(0);
+    expect(findBounds(drawing, 'tempo')[1].right * drawing.scale).toBeCloseTo(20);
+  });
+
   test.each([
     [-1, 0],
     [1, 0],

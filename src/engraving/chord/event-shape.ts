@@ -7,7 +7,7 @@ import type { NoteValue, SpelledEvent } from '../rhythm';
 import { getStepY } from '../staff-positions';
 import { drawDots } from './dots';
 import { drawGraceNotes } from './grace-notes';
-import { drawNoteheads, HEAD_CENTER_X, layoutNoteheads } from './noteheads';
+import { drawNoteheads, HEAD_CENTER_X, HEAD_WIDTH, layoutNoteheads } from './noteheads';
 import { drawParentheses } from './parentheses';
 import { BEAM_DISTANCE, layoutStem } from './stems';
 
@@ -59,12 +59,14 @@ const PIECE_WEIGHTS = Object.fromEntries(
 
 /** Drum parts repeat a few dozen chords, so nearly every event is a cache hit. */
 const shapeCache = new Map<number, EventShape>();
+const MAX_CACHED_SHAPE_COUNT = 5000;
 
 export function getEventShape(event: SpelledEvent): EventShape {
   const cacheKey = getCacheKey(event);
   let shape = shapeCache.get(cacheKey);
   if (!shape) {
     shape = event.notes.length === 0 ? buildRestShape(event) : buildChordShape(event);
+    if (shapeCache.size === MAX_CACHED_SHAPE_COUNT) shapeCache.clear();
     shapeCache.set(cacheKey, shape);
   }
   return shape;
@@ -83,6 +85,8 @@ function buildRestShape({ value, isDotted }: SpelledEvent): EventShape {
   const items: DisplayItem[] = [createGlyph('rest', REST_GLYPHS[value], 0, getStepY(REST_STEP))];
   if (isDotted) items.push(...drawDots([REST_STEP], items));
   const bounds = getUnionBounds(items);
+  // A tuplet bracket ends a head's width into its last column.
+  bounds.right = Math.max(bounds.right, HEAD_WIDTH);
   return { items, marks: [], bounds, stem: undefined, obstacleTop: bounds.top, drawingCache: [] };
 }
 

@@ -34,8 +34,8 @@ export function breakSystems(
 }
 
 /**
- * Takes the rest of the section if it fits `width`. Otherwise it takes an even number of measures
- * where it can, so that two-measure phrases line up from one system to the next.
+ * Takes the rest of the section if it fits `width`. Otherwise it prefers to end at a compact sign or
+ * after an even number of measures, so that phrases line up from one system to the next.
  */
 function fillSystem(
   staffMeasures: readonly StaffMeasure[],
@@ -47,13 +47,15 @@ function fillSystem(
   let estimatedWidth = EMPTY_SYSTEM_WIDTH;
   for (let endIndex = startIndex + 1; ; endIndex++) {
     estimatedWidth += measureWidths[endIndex - 1];
-    if (staffMeasures[endIndex - 1].playCount) continue;
+    const { playCount, sign } = staffMeasures[endIndex - 1];
+    if (playCount) continue;
 
     const isEmpty = range.endIndex === startIndex;
     if (!isEmpty && estimatedWidth > width) return range;
     const endsSection =
       endIndex === staffMeasures.length || staffMeasures[endIndex].measure.section !== undefined;
-    if (isEmpty || endsSection || (endIndex - startIndex) % 2 === 0) {
+    const endsPhrase = sign !== undefined || (endIndex - startIndex) % 2 === 0;
+    if (isEmpty || endsSection || endsPhrase) {
       range.endIndex = endIndex;
       range.estimatedWidth = estimatedWidth;
     }

@@ -14,7 +14,8 @@ const NOTES_HEIGHT_ABOVE = 7.2;
 const NOTES_HEIGHT_BELOW = 0.8;
 const TUPLET_HEIGHT = 1.2;
 const SWING_HEIGHT = 3.2;
-const ROW_HEIGHT_BELOW = 2.1;
+const STICKING_ROW_HEIGHT = 2.1;
+const HAIRPIN_ROW_HEIGHT = 2.5;
 
 /** Distances from the top staff line. */
 interface SystemExtents {
@@ -40,8 +41,8 @@ export function estimateSystemExtents(
     if (playCount || (measure.ending && lastMeasure.repeatEnd))
       playCountHeight = getLineHeight('repeatCount');
     if (measure.ending) endingHeight = ENDING_HOOK_LENGTH + MARK_CLEARANCE;
-    if (measure.stickings) stickingHeight = ROW_HEIGHT_BELOW;
-    if (score.hasHairpin[measureIndex]) hairpinHeight = ROW_HEIGHT_BELOW;
+    if (measure.stickings) stickingHeight = STICKING_ROW_HEIGHT;
+    if (score.hasHairpin[measureIndex]) hairpinHeight = HAIRPIN_ROW_HEIGHT;
     if (measure.cue) {
       const measureWidth = (width - CLEF.width) / (range.endIndex - range.startIndex);
       const cueWidth = measureWidth * (nextCueIndex - index) - CUE_GAP;

@@ -6,7 +6,6 @@ import { createParagraph, createText, getLineHeight } from '../text';
 import { drawEndingBracket } from './ending-brackets';
 import { drawMeasureNumbers } from './measure-numbers';
 import type { Skyline } from './skyline';
-import { CLEF, SYMBOL_GAP } from './staff-symbols';
 import { drawTempoMark, type Tempo } from './tempo-mark';
 import type { PositionedMeasure } from './types';
 
@@ -49,7 +48,7 @@ export function stackMarksAbove(
   if (content.sectionLabel) {
     skyline.stackItems(createParagraph('section', content.sectionLabel, 0, marginX), MIN_TEXT_RISE);
   }
-  skyline.stackItems(drawTempoMark(CLEF.width + SYMBOL_GAP.width, tempo, swing), MIN_TEXT_RISE);
+  skyline.stackItems(drawTempoMark(tempo, swing), MIN_TEXT_RISE);
 }
 
 /** The last lines of all cues share the baseline y = 0. */

@@ -3,6 +3,7 @@ import type { Swing } from '@/src/chart/model';
 import { getUnionBounds } from '../bounds';
 import { createGlyph, type DisplayItem } from '../display-list';
 import { createText, estimateTextWidth } from '../text';
+import { CLEF, SYMBOL_GAP } from './staff-symbols';
 
 export interface Tempo {
   bpm: number;
@@ -10,6 +11,7 @@ export interface Tempo {
   beatUnit: 4 | 8;
 }
 
+const TIME_SIG_X = CLEF.width + SYMBOL_GAP.width;
 const NOTE_GLYPHS = { 4: 'metNoteQuarterUp', 8: 'metNote8thUp', 16: 'metNote16thUp' } as const;
 const NOTE_SCALE = 0.8;
 /** Rests the note's head on the text baseline. */
@@ -19,18 +21,18 @@ const SWING_GAP = 2;
 const LIGHT_SWING_RATIO = 7 / 4;
 const HARD_SWING_RATIO = 9 / 4;
 
-/** Draws the tempo and the swing, each if it is given, from `x` on the baseline y = 0. */
-export function drawTempoMark(x: number, tempo?: Tempo, swing?: Swing): DisplayItem[] {
+/** Draws the tempo and the swing, each if it is given, on the baseline y = 0. */
+export function drawTempoMark(tempo?: Tempo, swing?: Swing): DisplayItem[] {
   const items: DisplayItem[] = [];
   if (tempo) {
-    items.push(createNote(tempo.beatUnit, x));
+    items.push(createNote(tempo.beatUnit, TIME_SIG_X));
     items.push(
       createText('tempo', `= ${tempo.bpm}`, getUnionBounds(items).right + NOTE_TEXT_GAP, 0),
     );
   }
   if (swing) {
     const label = getSwingLabel(swing);
-    const left = tempo ? getUnionBounds(items).right + SWING_GAP : x;
+    const left = tempo ? getUnionBounds(items).right + SWING_GAP : TIME_SIG_X;
     // The end anchor keeps the label next to its note in a font that is narrower than estimated.
     const right = left + estimateTextWidth('tempo', label);
     items.push(
