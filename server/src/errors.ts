@@ -34,7 +34,9 @@ export function handleError(error: Error, c: Context): Response {
   return c.json({ code, message: error.message } satisfies ErrorBody, error.status);
 }
 
-function toApiError({ cause }: Error): ApiError {
+function toApiError({ code, cause }: NodeJS.ErrnoException): ApiError {
+  if (code === 'ECONNRESET')
+    return new ApiError('invalid_request', 'The request body is incomplete');
   // Every foreign key refers to a user, who can be deleted after a request was authenticated.
   return cause instanceof LibsqlError && cause.extendedCode === 'SQLITE_CONSTRAINT_FOREIGNKEY'
     ? new ApiError('unauthorized', 'The account was deleted')

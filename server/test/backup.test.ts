@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { expect, it } from 'vitest';
 import { runScript, startServerProcess } from './support/server-process.js';
 import { createClient } from './support/client.js';
@@ -45,6 +46,18 @@ it('restores into a directory without a database', async () => {
 
   const { client } = await createSignedInApp({ directory });
   expect(await client.listCharts()).toMatchObject([{ version: 1 }]);
+});
+
+it('restores the database file of a stopped server with its last write and a new epoch', async () => {
+  const { directory, server, client } = await startServerWithBackup();
+  await server.stop('SIGTERM');
+  const newDirectory = createTemporaryDirectory();
+
+  await runCommand('restore', newDirectory, fileURLToPath(getDatabaseUrl(directory)));
+
+  const restored = await createSignedInApp({ directory: newDirectory });
+  expect(await restored.client.listCharts()).toMatchObject([{ version: 2 }]);
+  expect(restored.client.session.epoch).not.toBe(client.session.epoch);
 });
 
 it('refuses to restore while the server runs', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { describe, expect, it } from 'vitest';
 import { buildUpload } from './support/builders.js';
 import { runScript, startServerProcess } from './support/server-process.js';
@@ -69,12 +69,13 @@ it('loses no acknowledged write when it is killed during writes', async () => {
   }
 });
 
-it('finishes an open request after SIGTERM and exits with code 0', async () => {
+/** Starts a server and an upload whose headers it has received, on a keep-alive connection. */
+async function startUpload() {
   const server = await startServerProcess('dev/main.ts', createTemporaryDirectory());
   const { session } = await server.guest.signIn();
   const upload = request(`${server.url}/charts/${randomUUID()}`, {
     method: 'PUT',
-    agent: false,
+    agent: new Agent({ keepAlive: true }),
     headers: {
       Authorization: `Bearer ${session.idToken}`,
       'Content-Type': 'application/json',
@@ -82,11 +83,25 @@ it('finishes an open request after SIGTERM and exits with code 0', async () => {
     },
   });
   await once(upload, 'continue');
+  return { server, upload };
+}
+
+it('finishes an open request after SIGTERM, closes its connection and exits with code 0', async () => {
+  const { server, upload } = await startUpload();
 
   const exitCode = server.stop('SIGTERM');
   await server.waitForLog('Server stopping');
   const [response] = await once(upload.end(JSON.stringify(buildUpload())), 'response');
 
-  expect(response.resume().statusCode).toBe(200);
+  expect(response.resume()).toMatchObject({ statusCode: 200, headers: { connection: 'close' } });
   expect(await exitCode).toBe(0);
+});
+
+it('logs an upload whose connection breaks as a client error', async () => {
+  const { server, upload } = await startUpload();
+  const logEntry = server.waitForLog('"PUT"');
+
+  await once(upload.destroy(), 'error');
+
+  expect(await logEntry).toMatchObject({ status: 400 });
 });

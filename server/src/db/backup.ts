@@ -24,6 +24,8 @@ export async function restoreDatabase(databaseUrl: string, backupPath: string): 
     await copyFile(backupPath, temporaryPath);
     await withConnection(pathToFileURL(temporaryPath).href, async (db) => {
       await assertIntegrity(db);
+      // A file copy is in WAL mode, and the rename would leave the changes below in its log.
+      await releaseDatabaseFile(db);
       await db.batch([
         db.delete(sessionTokens),
         db.update(users).set({ epoch: sql`lower(hex(randomblob(16)))` }),

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { createClient, type Client } from '@libsql/client';
+import { sql } from 'drizzle-orm';
 import { drizzle, type LibSQLDatabase } from 'drizzle-orm/libsql';
 import { migrate } from 'drizzle-orm/libsql/migrator';
 
@@ -26,4 +27,9 @@ export async function openDatabase(url: string): Promise<Database> {
   `);
   await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
   return db;
+}
+
+/** Moves every write into the database file and empties the write-ahead log. */
+export async function checkpointDatabase(db: Database): Promise<void> {
+  await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Identity } from '../auth/identity.js';
-import type { Database } from './database.js';
+import { checkpointDatabase, type Database } from './database.js';
 import { users, type User } from './schema.js';
 
 export async function upsertUser(db: Database, identity: Identity): Promise<User> {
@@ -17,5 +17,5 @@ export async function upsertUser(db: Database, identity: Identity): Promise<User
 export async function deleteUser(db: Database, userId: string): Promise<void> {
   await db.delete(users).where(eq(users.id, userId));
   // secure_delete has zeroed the pages, but the write-ahead log still holds their old versions.
-  await db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  await checkpointDatabase(db);
 }
