@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { buildChart } from '@/test/chart-builders';
 
-import { createUniqueEmail, expectBadge, signIn, syncNow, test } from './support/account';
+import {
+  CHART_REQUESTS,
+  createUniqueEmail,
+  expectBadge,
+  signIn,
+  syncNow,
+  test,
+} from './support/account';
 import { expectPad, tapPad } from './support/editor';
 import { expect } from './support/fixtures';
 import { getChartCard } from './support/library';
@@ -10,7 +17,6 @@ import { seedCharts } from './support/storage';
 import { longPressElement, tapButton } from './support/touch';
 
 const TITLE = 'Bossa verse';
-const CHART_REQUESTS = /\/charts(\/|\?|$)/;
 
 async function addNote(page: Page, rowName: string) {
   await getChartCard(page, TITLE).tap();

@@ -8,6 +8,8 @@ import { collectPageErrors, expect, test as base } from './fixtures';
 import { getChartCard } from './library';
 import { getButton, tapButton } from './touch';
 
+export const CHART_REQUESTS = /\/charts(\/|\?|$)/;
+
 const TABLET_VIEWPORT = { width: 820, height: 1180 };
 
 /** Adds a second device, which has its own storage. */
@@ -27,13 +29,21 @@ export function createUniqueEmail(): string {
   return `tester-${randomUUID()}@example.com`;
 }
 
-/** Signs in from the Account screen. Returns an API client with the same session. */
-export async function signIn(page: Page, email: string): Promise<ApiClient> {
+export async function chooseAccount(page: Page, email: string): Promise<void> {
   await tapButton(page, 'Sign in with Google');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await tapButton(page, 'Continue');
+}
+
+/**
+ * Signs in from the Account screen and waits for the first pull. Returns an API client with the
+ * same session.
+ */
+export async function signIn(page: Page, email: string): Promise<ApiClient> {
   const [response] = await Promise.all([
     page.waitForResponse('**/auth/google'),
-    tapButton(page, 'Continue'),
+    page.waitForResponse(CHART_REQUESTS),
+    chooseAccount(page, email),
   ]);
   const { idToken } = await response.json();
   return createApiClient({ baseUrl: new URL(response.url()).origin, getToken: () => idToken });
@@ -42,7 +52,7 @@ export async function signIn(page: Page, email: string): Promise<ApiClient> {
 /** Goes from the Library to the Account screen, syncs, and returns. */
 export async function syncNow(page: Page): Promise<void> {
   await tapButton(page, 'Account');
-  await Promise.all([page.waitForResponse(/\/charts(\?|$)/), tapButton(page, 'Sync now')]);
+  await Promise.all([page.waitForResponse(CHART_REQUESTS), tapButton(page, 'Sync now')]);
   await expect(getButton(page, 'Sync now')).toBeEnabled();
   await tapButton(page, 'Back');
 }

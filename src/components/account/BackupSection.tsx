@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 
@@ -13,7 +14,7 @@ import { UploadOfferDialog } from './UploadOfferDialog';
 import { useSyncCounts } from './useSyncCounts';
 
 export function BackupSection(): ReactElement {
-  const { synced = 0, pending = 0, conflict = 0, local = 0 } = useSyncCounts();
+  const { synced = 0, pending = 0, conflict = 0, failed = 0, local = 0 } = useSyncCounts();
   const lastSyncAt = useSync((state) => state.lastSyncAt);
   const hasUploadOffer = useSync((state) => state.hasUploadOffer);
   const [isOfferRequested, setIsOfferRequested] = useState(false);
@@ -45,6 +46,15 @@ export function BackupSection(): ReactElement {
             icon={SYNC_BADGES.conflict.Icon}
             label={`${formatCount(conflict, 'chart')} with a conflict`}
             description="Tap a marked chart to choose a version."
+            hasChevron
+            onPress={() => router.dismissTo('/')}
+          />
+        )}
+        {failed > 0 && (
+          <Row
+            icon={CircleAlert}
+            label={`${formatCount(failed, 'chart')} could not sync`}
+            description="The reason is shown under the chart."
             hasChevron
             onPress={() => router.dismissTo('/')}
           />

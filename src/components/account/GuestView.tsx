@@ -8,6 +8,9 @@ import type { ReactElement } from 'react';
 import { Card, Row } from '@/src/components/controls';
 
 import { AccountHeading } from './AccountHeading';
+import { AccountLayout } from './AccountLayout';
+import { SignInButton } from './SignInButton';
+import { useSignIn } from './useSignIn';
 
 const BACKUP_FACTS = [
   {
@@ -33,18 +36,23 @@ const BACKUP_FACTS = [
 ];
 
 export function GuestView(): ReactElement {
+  const signIn = useSignIn();
   return (
-    <>
-      <AccountHeading
-        icon={CloudUpload}
-        title="Back up your charts"
-        message="It’s optional. Without an account, charts stay on this device."
-      />
+    <AccountLayout
+      heading={
+        <AccountHeading
+          icon={CloudUpload}
+          title="Back up your charts"
+          message="It’s optional. Without an account, charts stay on this device."
+        />
+      }
+      mainAction={<SignInButton signIn={signIn} />}
+    >
       <Card>
         {BACKUP_FACTS.map((fact) => (
           <Row key={fact.label} {...fact} />
         ))}
       </Card>
-    </>
+    </AccountLayout>
   );
 }

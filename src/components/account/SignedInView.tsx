@@ -8,10 +8,14 @@ import { Banner, Card, Row, useConfirm } from '@/src/components/controls';
 import { useSync, useSyncService } from '@/src/context/sync-context';
 
 import { AccountHeading } from './AccountHeading';
+import { AccountLayout } from './AccountLayout';
 import { BackupSection } from './BackupSection';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { maskEmail } from './mask-email';
 import { SYNC_FAILURE_MESSAGES } from './messages';
+import { SignInButton } from './SignInButton';
+import { SyncButton } from './SyncButton';
+import { useSignIn } from './useSignIn';
 import { useSyncCounts } from './useSyncCounts';
 
 interface SignedInViewProps {
@@ -21,33 +25,36 @@ interface SignedInViewProps {
 export function SignedInView({ email }: SignedInViewProps): ReactElement {
   const syncService = useSyncService();
   const isSessionExpired = useSync((state) => state.isSessionExpired);
-  const syncFailure = useSync((state) => state.syncFailure);
-  const { pending = 0 } = useSyncCounts();
+  const failure = useSync((state) => (isSessionExpired ? 'sessionExpired' : state.syncFailure));
+  const signIn = useSignIn();
+  const { pending = 0, conflict = 0, failed = 0 } = useSyncCounts();
+  const unsyncedCount = pending + conflict + failed;
   const requestConfirmation = useConfirm();
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function signOut(): Promise<void> {
     const isConfirmed =
-      pending === 0 ||
+      unsyncedCount === 0 ||
       (await requestConfirmation({
         title: 'Sign out before syncing?',
-        message: `Your changes to ${formatCount(pending, 'chart')} are not backed up yet. They stay on this device and sync when you sign in again.`,
+        message: `Your changes to ${formatCount(unsyncedCount, 'chart')} are not backed up yet. They stay on this device and sync when you sign in again.`,
         confirmLabel: 'Sign out',
       }));
     if (isConfirmed) syncService.signOut();
   }
 
   return (
-    <>
-      <AccountHeading
-        icon={UserRound}
-        title={maskEmail(email)}
-        message={isSessionExpired ? 'Backup is paused' : 'Signed in with Google'}
-      />
-      {isSessionExpired && (
-        <Banner message="Sign in again to keep backing up. Your charts are safe on this device." />
-      )}
-      {!isSessionExpired && syncFailure && <Banner message={SYNC_FAILURE_MESSAGES[syncFailure]} />}
+    <AccountLayout
+      heading={
+        <AccountHeading
+          icon={UserRound}
+          title={maskEmail(email)}
+          message={isSessionExpired ? 'Backup is paused' : 'Signed in with Google'}
+        />
+      }
+      notice={failure && <Banner message={SYNC_FAILURE_MESSAGES[failure]} />}
+      mainAction={isSessionExpired ? <SignInButton signIn={signIn} /> : <SyncButton />}
+    >
       <BackupSection />
       <Card>
         <Row
@@ -66,6 +73,6 @@ export function SignedInView({ email }: SignedInViewProps): ReactElement {
         />
       </Card>
       {isDeleting && <DeleteAccountDialog onClose={() => setIsDeleting(false)} />}
-    </>
+    </AccountLayout>
   );
 }

@@ -5,9 +5,12 @@ import { useSync } from '@/src/context/sync-context';
 import type { SyncState } from '@/src/storage/chart-record';
 import { getSyncBadge } from '@/src/storage/chart-summary';
 
-/** Counts the Library's charts by their badge. A badge that no chart has is absent. */
-export function useSyncCounts(): Partial<Record<SyncState, number>> {
+/** Counts the charts by their badge, and a pending one with a `syncError` as `failed`. */
+export function useSyncCounts(): Partial<Record<SyncState | 'failed', number>> {
   const userId = useSync((state) => state.account?.userId);
   const summaries = useLibrary((state) => state.summaries);
-  return countBy(summaries, (summary) => getSyncBadge(summary, userId));
+  return countBy(summaries, (summary) => {
+    const badge = getSyncBadge(summary, userId);
+    return badge === 'pending' && summary.syncError ? 'failed' : badge;
+  });
 }

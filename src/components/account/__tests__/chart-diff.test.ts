@@ -39,6 +39,10 @@ describe('differing measures', () => {
     expect(listDifferingIndexes(diff, 'mine')).toEqual([1, 2]);
   });
 
+  it('treats an undefined field as absent', () => {
+    expect(diffCharts(buildChart([{ cue: undefined }]), buildChart([{}])).measures).toEqual([]);
+  });
+
   it('ignores the order in which notes are stored', () => {
     const [mine, theirs] = [buildChart([{ kick: 'xx' }]), buildChart([{ kick: 'xx' }])];
     theirs.measures.m1.notes.reverse();

@@ -1,36 +1,42 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Button } from '@/src/components/controls';
-import type { Conflict } from '@/src/sync/conflicts';
+import { AppText } from '@/src/components/controls';
+import type { Conflict, ConflictChoice } from '@/src/sync/conflicts';
 
+import { ConflictLayout } from './ConflictLayout';
 import { getExcerptRange } from './excerpts';
-import { VersionCard } from './VersionCard';
 import { VersionExcerpt } from './VersionExcerpt';
 
 interface DeletionConflictProps {
   conflict: Conflict;
-  onDelete: () => void;
+  onChoose: (choice: ConflictChoice) => void;
 }
 
 /** This device edited the chart and another deleted it. */
-export function DeletionConflict({ conflict, onDelete }: DeletionConflictProps): ReactElement {
+export function DeletionConflict({ conflict, onChoose }: DeletionConflictProps): ReactElement {
   const { mine, theirs } = conflict;
+  const range = getExcerptRange(0, mine.content.measureOrder.length);
   return (
-    <>
-      <AppText color="textBody">
-        You changed this chart here, but it was deleted on another device. Keep yours to bring it
-        back everywhere.
-      </AppText>
-      <VersionCard side="mine" updatedAt={mine.updatedAt}>
-        <VersionExcerpt
-          content={mine.content}
-          range={getExcerptRange(0, mine.content.measureOrder.length)}
-        />
-      </VersionCard>
-      <VersionCard side="theirs" updatedAt={theirs.updatedAt}>
-        <AppText color="textSecondary">Deleted</AppText>
-        <Button label="Delete here too" variant="destructive" onPress={onDelete} />
-      </VersionCard>
-    </>
+    <ConflictLayout
+      message="You changed this chart here, but it was deleted on another device. Keep yours to bring it back everywhere."
+      versions={[
+        {
+          side: 'mine',
+          updatedAt: mine.updatedAt,
+          preview: <VersionExcerpt content={mine.content} range={range} />,
+        },
+        {
+          side: 'theirs',
+          updatedAt: theirs.updatedAt,
+          preview: <AppText color="textSecondary">Deleted</AppText>,
+          choice: {
+            label: 'Delete here too',
+            variant: 'destructive',
+            onPress: () => onChoose('theirs'),
+          },
+        },
+      ]}
+      mainChoice={{ label: 'Keep mine', onPress: () => onChoose('mine') }}
+    />
   );
 }

@@ -1,16 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button } from '@/src/components/controls';
-import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import type { Conflict, ConflictChoice } from '@/src/sync/conflicts';
-import { spacing } from '@/src/theme';
 
 import { diffCharts, listDifferingIndexes, SIDES, type Side } from './chart-diff';
+import { ConflictLayout } from './ConflictLayout';
 import { describeDiff } from './descriptions';
 import { ExcerptPager } from './ExcerptPager';
 import { listExcerpts } from './excerpts';
-import { VersionCard } from './VersionCard';
 import { VersionExcerpt } from './VersionExcerpt';
 
 interface EditConflictProps {
@@ -21,8 +17,6 @@ interface EditConflictProps {
 /** Both devices edited the chart. */
 export function EditConflict({ versions, onChoose }: EditConflictProps): ReactElement {
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const { isLandscape, isTablet } = useScreenLayout();
-  const isSideBySide = isLandscape && !isTablet;
   const { mine, theirs } = versions;
   const diff = diffCharts(mine.content, theirs.content);
   const excerpts = listExcerpts(diff.measures, {
@@ -33,43 +27,26 @@ export function EditConflict({ versions, onChoose }: EditConflictProps): ReactEl
   const excerptIndex = Math.min(requestedIndex, excerpts.length - 1);
 
   return (
-    <>
-      <AppText color="textBody">
-        This chart was also changed on another device. {describeDiff(diff)}
-      </AppText>
+    <ConflictLayout
+      message={`This chart was also changed on another device. ${describeDiff(diff)}`}
+      versions={SIDES.map((side) => ({
+        side,
+        updatedAt: versions[side].updatedAt,
+        preview: (
+          <VersionExcerpt
+            content={versions[side].content}
+            range={excerpts[excerptIndex][side]}
+            differingIndexes={listDifferingIndexes(diff, side)}
+            differingSettingKeys={diff.settingKeys}
+          />
+        ),
+        choice: { label: `Keep ${side}`, variant: 'secondary', onPress: () => onChoose(side) },
+      }))}
+      mainChoice={{ label: 'Keep both', onPress: () => onChoose('both') }}
+    >
       {excerpts.length > 1 && (
         <ExcerptPager index={excerptIndex} count={excerpts.length} onChange={setRequestedIndex} />
       )}
-      <View style={[styles.versions, isSideBySide && styles.row]}>
-        {SIDES.map((side) => (
-          <VersionCard
-            key={side}
-            side={side}
-            updatedAt={versions[side].updatedAt}
-            style={isSideBySide && styles.column}
-          >
-            <VersionExcerpt
-              content={versions[side].content}
-              range={excerpts[excerptIndex][side]}
-              differingIndexes={listDifferingIndexes(diff, side)}
-              differingSettingKeys={diff.settingKeys}
-            />
-            <Button
-              label={`Keep ${side}`}
-              variant="secondary"
-              onPress={() => onChoose(side)}
-              style={styles.choice}
-            />
-          </VersionCard>
-        ))}
-      </View>
-    </>
+    </ConflictLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  versions: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
-  choice: { marginTop: 'auto' },
-});

@@ -30,6 +30,8 @@ export function VersionExcerpt({
   differingIndexes = [],
   differingSettingKeys = [],
 }: VersionExcerptProps): ReactElement {
+  const measureCount = content.measureOrder.length;
+  const isPartial = getRangeLength(range) < measureCount;
   const visibleIndexes = differingIndexes.filter((index) => isInRange(range, index));
   const details = [
     ...formatSettings(content, differingSettingKeys),
@@ -45,13 +47,15 @@ export function VersionExcerpt({
         highlightedMeasureIndexes={visibleIndexes}
         height={NOTATION_HEIGHT}
       />
-      <AppText variant="metadata" color="textSecondary">
-        {formatRange(range)} of {content.measureOrder.length}
-        {details.length > 0 && ' · '}
-        <AppText variant="metadata" color="accent">
-          {details.join(' · ')}
+      {(isPartial || details.length > 0) && (
+        <AppText variant="metadata" color="textSecondary">
+          {isPartial && `${formatRange(range)} of ${measureCount}`}
+          {isPartial && details.length > 0 && ' · '}
+          <AppText variant="metadata" color="accent">
+            {details.join(' · ')}
+          </AppText>
         </AppText>
-      </AppText>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
-import { isEqual, zip } from 'es-toolkit';
+import { isEqual, isUndefined, omitBy, zip } from 'es-toolkit';
 
 import { getSpanRange, listHairpinSpans } from '@/src/chart/hairpin-spans';
 import { isInRange } from '@/src/chart/measure-range';
@@ -70,7 +70,8 @@ function alignMeasures(myIds: string[], theirIds: string[]): MeasureDifference[]
 function listComparableMeasures(content: ChartContent): unknown[] {
   const spans = listHairpinSpans(content);
   return listMeasures(content).map((measure, index) => ({
-    ...measure,
+    // A version that was read from JSON has no undefined fields.
+    ...omitBy(measure, isUndefined),
     id: undefined,
     notes: sortNotes(measure.notes),
     hairpins: spans
