@@ -1,8 +1,8 @@
 import type { FileStore } from '@/src/storage/file-store';
 
 /** `rename` is the second half of a move, after the destination was deleted. */
-export type FileOperation = 'list' | 'read' | 'write' | 'move' | 'rename' | 'delete';
-export type FileFault = (operation: FileOperation, path: string) => boolean;
+type FileOperation = 'list' | 'read' | 'write' | 'move' | 'rename' | 'delete';
+type FileFault = (operation: FileOperation, path: string) => boolean;
 
 export interface MemoryFileStore extends FileStore {
   /** Fails the operations that `fault` accepts. A failed write leaves a truncated file. */

@@ -7,7 +7,7 @@ import {
   listRows,
   listServerTitles,
 } from '@/test/sync-scenarios';
-import { flushPromises, type TestDevice } from '@/test/test-device';
+import { flushPromises, listRecords, type TestDevice } from '@/test/test-device';
 
 import { getConflict } from '../conflicts';
 
@@ -51,6 +51,14 @@ describe('a chart edited on two devices', () => {
     await tablet.service.syncNow();
     const expectedRows = titles.map((title) => `${title}: synced`);
     expect([listRows(phone), listRows(tablet)]).toEqual([expectedRows, expectedRows]);
+  });
+
+  test("gives the copy for keeping both the original's owner", async () => {
+    const { phone, id } = await createConflictScenario();
+    const [{ ownerId }] = listRecords(phone);
+    phone.service.signOut();
+    phone.service.resolveConflict(id, 'both');
+    expect(listRecords(phone)).toMatchObject([{ ownerId }, { ownerId }]);
   });
 
   test('can be resolved offline', async () => {

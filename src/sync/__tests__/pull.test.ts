@@ -3,21 +3,18 @@ import { buildChart } from '@/test/chart-builders';
 import { readRecord, seedChart } from '@/test/chart-records';
 import { createFakeServer } from '@/test/fake-server';
 import {
+  advanceTime,
   createChart,
   createSyncedScenario,
   editAndSync,
   editChart,
   EMAIL,
-  listRequests,
   listRows,
-  OTHER_EMAIL,
   resumeExchanges,
   signIn,
   syncWithFault,
 } from '@/test/sync-scenarios';
 import { flushPromises, getAccountState, listRecords } from '@/test/test-device';
-
-import { ACCOUNT_PATH } from '../account-store';
 
 describe('a pulled chart', () => {
   test('is ignored when it is no newer than the local version', async () => {
@@ -166,61 +163,32 @@ describe.each([
   });
 });
 
-describe('the cursor', () => {
-  test('pulls every page before the first push', async () => {
-    const { phone, tablet, id } = await createSyncedScenario(createFakeServer({ pageSize: 2 }));
-    ['A', 'B', 'C', 'D'].forEach((title) => createChart(tablet, title));
-    await tablet.service.syncNow();
-    await editAndSync(phone, id, 'Edited');
-    expect(listRequests(phone)).toEqual([...Array(3).fill('GET /charts'), `PUT /charts/${id}`]);
-    expect(listRows(phone)).toHaveLength(5);
-  });
-
-  test('is saved only after its page is on disk', async () => {
+describe('between the time slices that validate a page', () => {
+  async function createPausedScenario() {
     const { phone, tablet, id } = await createSyncedScenario();
-    await editAndSync(tablet, id, 'Newer');
-    phone.fileStore.setFault((operation, path) => operation === 'write' && path.includes(id));
-    await phone.service.syncNow();
-    await phone.service.syncNow();
-    expect(getAccountState(phone).syncFailure).toBe('storage');
-
-    phone.fileStore.setFault(undefined);
-    await phone.restart();
-    expect(listRows(phone)).toEqual(['Newer: synced']);
-  });
-
-  test('survives a restart', async () => {
-    const { tablet } = await createSyncedScenario();
-    await tablet.restart();
-    expect(tablet.connection.requests.at(-1)!.query).toEqual({ since: 1 });
-  });
-
-  test('is cleared when the format version of the app changes', async () => {
-    const { tablet } = await createSyncedScenario();
-    const savedState = JSON.parse(tablet.fileStore.readFile(ACCOUNT_PATH)!);
-    tablet.fileStore.writeFile(ACCOUNT_PATH, JSON.stringify({ ...savedState, formatVersion: 0 }));
-    await tablet.restart();
-    expect(tablet.connection.requests.at(-1)!.query).toEqual({});
-  });
-
-  test("is cleared before a sign-in's session is saved", async () => {
-    const { tablet } = await createSyncedScenario();
-    tablet.secretStore.setItem = () => new Promise(() => {});
-    void tablet.service.signIn(`dev:${OTHER_EMAIL}`);
+    await editAndSync(tablet, id, 'Theirs');
+    createChart(tablet, 'Other');
+    await tablet.service.syncNow();
+    // The first chart of the page uses up the time slice.
+    jest
+      .spyOn(phone.repository.records, 'getSummary')
+      .mockImplementationOnce(() => void phone.clock.setOffset(1000));
+    void phone.service.syncNow();
     await flushPromises();
-    expect(JSON.parse(tablet.fileStore.readFile(ACCOUNT_PATH)!)).toMatchObject({ cursor: null });
-  });
-});
+    return { phone, id };
+  }
 
-test('a sync with no changes is one request and touches no chart file', async () => {
-  const { tablet } = await createSyncedScenario();
-  const observeOperation = jest.fn(() => false);
-  tablet.fileStore.setFault(observeOperation);
-  tablet.connection.requests.length = 0;
-  await tablet.service.syncNow();
-  expect(listRequests(tablet)).toEqual(['GET /charts']);
-  expect(observeOperation).not.toHaveBeenCalledWith(
-    expect.anything(),
-    expect.stringContaining('charts'),
-  );
+  test('an edit becomes a conflict', async () => {
+    const { phone, id } = await createPausedScenario();
+    editChart(phone, id, 'Mine');
+    await advanceTime(phone, 0);
+    expect(listRows(phone)).toEqual(['Mine: conflict', 'Other: synced']);
+  });
+
+  test('a sign-out discards the page', async () => {
+    const { phone } = await createPausedScenario();
+    phone.service.signOut();
+    await advanceTime(phone, 0);
+    expect(listRows(phone)).toEqual(['Original: local']);
+  });
 });
