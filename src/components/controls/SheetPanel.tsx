@@ -15,6 +15,8 @@ export interface SheetPanelProps extends PropsWithChildren {
   onClose: () => void;
   /** Fills the screen's height instead of fitting the content, for a sheet that holds a list. */
   isTall?: boolean;
+  /** Limits the height of a tall sheet whose list is short. */
+  preferredHeight?: number;
   /** Set to false while `onClose` may leave the sheet open, as for a form with changes. */
   canSwipeToClose?: boolean;
 }
@@ -23,6 +25,7 @@ export function SheetPanel({
   isOpen,
   onClose,
   isTall = false,
+  preferredHeight = Infinity,
   canSwipeToClose = true,
   children,
 }: SheetPanelProps): ReactElement {
@@ -68,7 +71,7 @@ export function SheetPanel({
           <View
             style={[
               { maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom },
-              isTall && { height: maxHeight },
+              isTall && { height: Math.min(maxHeight, preferredHeight) },
             ]}
           >
             {children}
