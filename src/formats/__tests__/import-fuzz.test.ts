@@ -22,7 +22,13 @@ Fill (6/8)
 Z |:x-----------:|%-------------|
 T1|:--oo--------:|------oooooo--|
 FT|:----oo--RLRL:|o-------------|
-                 |1e+a2tl+tl3e+a|`;
+                 |1e+a2tl+tl3e+a|
+
+Repeat verse x2`;
+const BEAT_TAB = `HH|x-x-|x-x-|xxx|X-O-||
+SD|----|(o)-|---|f--g|| x2`;
+const UNDRAWN_TAB = `Hihat: x x x x x x x x
+Snare:     o       o`;
 const LINK =
   'https://example.com/?TimeSig=6/8&Div=16&Title=A+b&Tempo=90&Swing=20&Measures=2' +
   '&H=|x-o-+-r-b-c-|X-m-s-n-x-x-|&S=|O-g-f-d-x-b-|&K=|o-x-X-|&T3=|oo|&Stickings=|RLBc|';
@@ -59,7 +65,8 @@ function mutationArbitrary(text: string) {
 
 it('gives a valid chart or an ImportError for a damaged tab', () => {
   const overrideArbitrary = fc.option(timeSigArbitrary, { freq: 2, nil: undefined });
-  const property = fc.property(mutationArbitrary(TAB), overrideArbitrary, (text, timeSig) =>
+  const textArbitrary = fc.oneof(...[TAB, TAB, BEAT_TAB, UNDRAWN_TAB].map(mutationArbitrary));
+  const property = fc.property(textArbitrary, overrideArbitrary, (text, timeSig) =>
     expectChartOrImportError(() => importDrumTab(text, createIdSequence(), { timeSig })),
   );
   fc.assert(property, FUZZ_PARAMETERS);

@@ -20,28 +20,29 @@ const UNAPPLIED_DIRECTIONS: readonly { pattern: RegExp; message: string }[] = [
   },
 ];
 
-export interface SystemAnnotations {
+export interface HeadedSystem extends TabSystem {
   section: Heading | undefined;
   cues: Heading[];
+  /** The other headings above the system: prose, and sections without measures. */
+  unusedHeadings: Heading[];
 }
 
 export interface TabAnnotations {
   title: string | undefined;
-  /** Parallel to the document's systems. */
-  systems: SystemAnnotations[];
+  systems: HeadedSystem[];
+  closingHeadings: Heading[];
 }
 
 /** Finds the title, section names and cues in the text around the systems. */
-export function readAnnotations(
-  { systems, closingLines }: TabDocument,
-  warnings: WarningCollector,
-): TabAnnotations {
+export function readAnnotations({ systems, closingLines }: TabDocument): TabAnnotations {
   const { title, remainingLines } = extractTitle(systems[0].linesAbove);
-  const annotations = systems.map((system, index) =>
-    readSystemAnnotations(index === 0 ? remainingLines : system.linesAbove, system, warnings),
-  );
-  reportUnusedHeadings(compact(closingLines.map(parseHeading)), warnings);
-  return { title, systems: annotations };
+  return {
+    title,
+    systems: systems.map((system, index) =>
+      addHeadings(system, index === 0 ? remainingLines : system.linesAbove),
+    ),
+    closingHeadings: compact(closingLines.map(parseHeading)),
+  };
 }
 
 export function reportUnappliedDirections(
@@ -79,34 +80,20 @@ function isTitle(
   return countWords(text) >= 3 && laterLines.some((line) => parseHeading(line)?.isSection);
 }
 
-function readSystemAnnotations(
-  lines: readonly string[],
-  { rows }: TabSystem,
-  warnings: WarningCollector,
-): SystemAnnotations {
+function addHeadings(system: TabSystem, lines: readonly string[]): HeadedSystem {
   const lineHeadings = lines.map(parseHeading);
   const headings = compact(lineHeadings);
   const adjacentHeadings = compact(
     lineHeadings.slice(lines.lastIndexOf('') + 1).slice(-MAX_CUE_LINE_COUNT),
   );
-  const maxSectionColumn = rows[0].cells[0].startColumn + MAX_SECTION_INDENT;
+  const maxSectionColumn = system.rows[0].cells[0].startColumn + MAX_SECTION_INDENT;
 
   const section =
-    headings.findLast(({ isSection }) => isSection) ??
+    headings.findLast(({ isSection, isReference }) => isSection && !isReference) ??
     adjacentHeadings.find(({ isName, column }) => isName && column <= maxSectionColumn);
   const cues = adjacentHeadings.slice(section ? adjacentHeadings.indexOf(section) + 1 : 0);
-  reportUnusedHeadings(
-    headings.filter((heading) => heading !== section && !cues.includes(heading)),
-    warnings,
+  const unusedHeadings = headings.filter(
+    (heading) => heading !== section && !cues.includes(heading),
   );
-  return { section, cues };
-}
-
-/** Prose is skipped without a warning, unless it stands for music: "Chorus" or "Repeat verse". */
-function reportUnusedHeadings(headings: readonly Heading[], warnings: WarningCollector): void {
-  for (const { text, isSection, repeatCount } of headings) {
-    if (isSection || repeatCount !== undefined || /^(?:repeat|same as)\b/i.test(text)) {
-      warnings.addMessage(`“${text}” has no measures under it and was left out.`);
-    }
-  }
+  return { ...system, section, cues, unusedHeadings };
 }

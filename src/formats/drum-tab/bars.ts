@@ -2,7 +2,7 @@ import { maxBy, range } from 'es-toolkit';
 import { assertMeasureCount } from '../import-limits';
 import { findMostFrequent } from '../import-meter';
 import { isCountLine, listCountGroups } from './count-line';
-import { isRest, type TabCell, type TabRow } from './rows';
+import { getEndColumn, isRest, type TabCell, type TabRow } from './rows';
 import { listAdjacentLines, parseStickingLine, type TabSystem } from './systems';
 
 const REPEAT_SIGNS = [':', '*'];
@@ -44,10 +44,6 @@ export function listBars({ linesAbove, rows, linesBelow }: TabSystem): TabBar[] 
 
 export function isColumnEmpty({ rowTexts }: TabBar, column: number): boolean {
   return rowTexts.every((text) => isRest(text.charAt(column)));
-}
-
-function getEndColumn({ startColumn, text }: TabCell): number {
-  return startColumn + text.length;
 }
 
 /** A row that lacks some barlines, or starts at a later one, is cut at those of `systemCells`. */

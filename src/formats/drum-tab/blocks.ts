@@ -1,7 +1,7 @@
 import { assertMeasureCount } from '../import-limits';
 import { ImportError } from '../import-result';
 import { identifyLabel, type InstrumentType } from './instruments';
-import { joinCells, listHitSymbols, type TabRow } from './rows';
+import { getEndColumn, joinCells, listHitSymbols, type TabRow } from './rows';
 
 /** More than any kit has. It bounds the work for one measure. */
 const MAX_ROW_COUNT = 40;
@@ -35,6 +35,20 @@ export function inheritLabels(block: TabBlock, previousRows: readonly TabRow[] =
   return block.filter((row) => row.label !== '' || /[xo]/i.test(joinCells(row)));
 }
 
+/** Rows with neither barlines nor drawn rests start at their first hit, so they get common edges. */
+export function alignUndrawnRows(rows: TabRow[]): TabRow[] {
+  if (!rows.every(isUndrawnRow)) return rows;
+  const cells = rows.flatMap((row) => row.cells);
+  const startColumn = Math.min(...cells.map((cell) => cell.startColumn));
+  const endColumn = Math.max(...cells.map(getEndColumn));
+  // The space after the last hit has been trimmed.
+  const width = 2 * Math.ceil((endColumn - startColumn) / 2);
+  return rows.map((row) => {
+    const indent = ' '.repeat(row.cells[0].startColumn - startColumn);
+    return { ...row, cells: [{ startColumn, text: (indent + joinCells(row)).padEnd(width) }] };
+  });
+}
+
 /** Yields the rows of each system in `block`. Throws an ImportError for an oversized system. */
 export function* splitBlock(block: TabBlock): Generator<TabRow[]> {
   if (block.length === 0) return;
@@ -63,6 +77,10 @@ function isRepeatedInstrument({ label }: TabRow, rows: readonly TabRow[]): boole
   if (!rows.some((row) => row.label === label)) return false;
   const type = identifyLabel(label)?.type;
   return SINGLE_INSTRUMENTS.includes(type) || (type === 'kick' && rows.at(-1)?.label !== label);
+}
+
+function isUndrawnRow({ line, cells }: TabRow): boolean {
+  return cells.length === 1 && !line.includes('|') && !/[-.]/.test(cells[0].text);
 }
 
 export function isFootRow({ label }: TabRow): boolean {

@@ -13,6 +13,7 @@ import { parseStickingLine } from './systems';
 
 const SECTION_WORD =
   /(?:^|[^a-z])(?:intro|verse|(?:pre|post)?chorus|refrain|bridge|solo|outro|interlude|break(?:down)?|coda|ending|hook|vamp|instrumental)(?![a-z])/i;
+export const REFERENCE_PREFIX = /^(?:repeat|same as)\b(?: the\b)?/i;
 const TIMESTAMP = /\d{1,2}:\d\d/g;
 const PARENTHESIS = /[()]/;
 const DECORATION = [...' []{}<>*#=~_-–—:|/\\"“”,'];
@@ -31,6 +32,8 @@ export interface Heading {
   isSection: boolean;
   /** It is short enough for a name, and is not a sentence. */
   isName: boolean;
+  /** It points to earlier measures, as "Repeat verse" does. */
+  isReference: boolean;
 }
 
 /** Returns undefined for a line without words, and for one that has another role in the tab. */
@@ -60,5 +63,6 @@ export function parseHeading(line: string): Heading | undefined {
     repeatCount: parseRepeatCount(line),
     isSection: trimmedLine.startsWith('[') || (isName && namesSection),
     isName: isName && !trimmedLine.startsWith('('),
+    isReference: REFERENCE_PREFIX.test(trim(trimmedLine, [...DECORATION, '('])),
   };
 }

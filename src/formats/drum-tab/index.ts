@@ -3,17 +3,19 @@ import { TIME_SIGS } from '@/src/chart/time-signatures';
 import { compact, uniq } from 'es-toolkit';
 import { buildImportResult } from '../import-chart';
 import { assertInputSize } from '../import-limits';
-import { findMostFrequent } from '../import-meter';
+import { findMostFrequent, type Meter } from '../import-meter';
 import { ImportError, type ImportResult } from '../import-result';
 import { createWarningCollector, type WarningCollector } from '../import-warnings';
-import { readAnnotations, reportUnappliedDirections, type SystemAnnotations } from './annotations';
+import { readAnnotations, reportUnappliedDirections, type HeadedSystem } from './annotations';
 import { listBars } from './bars';
+import { hasBeatBars, joinBeatBars } from './beat-bars';
 import { parseTempo } from './headers';
 import { readLegend } from './legend';
 import { splitLines } from './lines';
-import { readMeasures } from './measures';
+import { getOpeningMeter, readMeasures } from './measures';
+import { expandReferences } from './references';
 import { applyRepeats, type AnnotatedSystem } from './repeats';
-import { groupSystems, type TabDocument, type TabSystem } from './systems';
+import { groupSystems, type TabDocument } from './systems';
 import { assignVoices } from './voices';
 
 /** The tempo of a tab that states none, by beat unit. */
@@ -33,15 +35,19 @@ export function importDrumTab(
   assertInputSize('text', text.length);
   const document = groupSystems(splitLines(text));
   const textLines = listTextLines(document);
-  const voices = assignVoices(document.systems, readLegend(textLines));
+  const warnings = createWarningCollector();
+  const voices = assignVoices(document.systems, readLegend(textLines), warnings);
   if (voices.size === 0) throw new ImportError(describeMissingDrums(document));
 
-  const warnings = createWarningCollector();
   warnings.addCount('guitar or bass line', 'left out', document.guitarRowCount);
   reportUnappliedDirections(textLines, warnings);
-  const annotations = readAnnotations(document, warnings);
-  const systems = annotateSystems(document.systems, annotations.systems);
+  const annotations = readAnnotations(document);
   const forcedMeter = options.timeSig && TIME_SIGS[options.timeSig];
+  const systems = addBars(
+    expandReferences(annotations, warnings),
+    forcedMeter ?? getOpeningMeter(document.systems),
+    warnings,
+  );
   const measuresByBar = readMeasures(systems, voices, forcedMeter, warnings);
   const measures = applyRepeats(measuresByBar, systems, warnings);
 
@@ -68,16 +74,23 @@ function describeMissingDrums({ systems, guitarRowCount }: TabDocument): string 
   return 'Nothing here looks like a drum tab or a Groove Scribe link. A tab has one row for each drum, such as HH|x-x-x-x-|.';
 }
 
-function annotateSystems(
-  systems: readonly TabSystem[],
-  annotations: readonly SystemAnnotations[],
+function addBars(
+  systems: readonly HeadedSystem[],
+  meter: Meter,
+  warnings: WarningCollector,
 ): AnnotatedSystem[] {
+  let barsBySystem = systems.map(listBars);
+  if (hasBeatBars(barsBySystem, meter)) {
+    warnings.addMessage(`The barlines were read as beats, ${meter.beatCount} to a measure.`);
+    barsBySystem = barsBySystem.map((bars) => joinBeatBars(bars, meter.beatCount));
+  }
+
   let barCount = 0;
   return systems.map((system, index) => {
-    const bars = listBars(system);
+    const bars = barsBySystem[index];
     const firstBarIndex = barCount;
     barCount += bars.length;
-    return { ...system, ...annotations[index], bars, firstBarIndex };
+    return { ...system, bars, firstBarIndex };
   });
 }
 

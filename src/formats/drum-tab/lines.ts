@@ -2,11 +2,14 @@ import { maxBy } from 'es-toolkit';
 
 const LINE_BREAK = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 /** A byte order mark, zero-width and direction marks, and forum tags around a tab. */
-const INVISIBLE_TEXT = /[\ufeff\u200b-\u200f\u2060]|\[\/?(?:tab|code)\]/gi;
+const INVISIBLE_TEXT = /[\ufeff\u200b-\u200f\u2060]|[[<]\/?(?:tab|code|pre)[\]>]/gi;
 const UNICODE_SPACE = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
 const UNICODE_BARLINE = /[│┃║¦｜]/g;
 const UNICODE_HYPHEN = /[\u2010-\u2012\u2212\u2500\u2501]/g;
 const LONG_DASH = /[–—]/g;
+/** The two parts of a row that a mail program or a forum wrapped. */
+const UNCLOSED_ROW_END = /[-xogf]$/i;
+const ROW_REMAINDER = /^[-xo][-xogfdb@#|]{0,200}\|$/i;
 const TAB_STOP_WIDTH = 8;
 
 /** The hyphens that phone keyboards, word processors and blogs replace with a long dash. */
@@ -26,7 +29,18 @@ export function splitLines(text: string): string[] {
     .replace(UNICODE_HYPHEN, '-')
     .split(LINE_BREAK)
     .map((line) => expandTabStops(line).trimEnd());
-  return text.search(LONG_DASH) === -1 ? lines : expandLongDashes(lines);
+  return joinWrappedRows(text.search(LONG_DASH) === -1 ? lines : expandLongDashes(lines));
+}
+
+function joinWrappedRows(lines: readonly string[]): string[] {
+  const isRemainder = (index: number): boolean =>
+    index > 0 &&
+    ROW_REMAINDER.test(lines[index] ?? '') &&
+    lines[index - 1].includes('|') &&
+    UNCLOSED_ROW_END.test(lines[index - 1]);
+  return lines
+    .map((line, index) => (isRemainder(index + 1) ? line + lines[index + 1] : line))
+    .filter((_, index) => !isRemainder(index));
 }
 
 function expandTabStops(line: string): string {

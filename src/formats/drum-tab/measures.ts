@@ -10,7 +10,7 @@ import { readBarNotes } from './notes';
 import type { AnnotatedSystem } from './repeats';
 import { listHitSymbols, type TabRow } from './rows';
 import type { Voice } from './symbols';
-import { isSplitSystem } from './systems';
+import { isSplitSystem, type TabSystem } from './systems';
 
 const DEFAULT_METER: Meter = { beatCount: 4, beatUnit: 4 };
 
@@ -25,7 +25,7 @@ export function readMeasures(
   const measuresByBar: MeasureDraft[][] = [];
   // Many tabs count only their first bar, so a count also applies to later bars of that width.
   const countTextsByWidth = new Map<number, string>();
-  const openingMeter = findStatedMeter(systems[0]) ?? DEFAULT_METER;
+  const openingMeter = getOpeningMeter(systems);
   let statedMeter = openingMeter;
   let measures: MeasureDraft[] = [];
   let measureCount = 0;
@@ -68,7 +68,11 @@ export function readMeasures(
   return measuresByBar;
 }
 
-function findStatedMeter({ linesAbove }: AnnotatedSystem): Meter | undefined {
+export function getOpeningMeter(systems: readonly TabSystem[]): Meter {
+  return findStatedMeter(systems[0]) ?? DEFAULT_METER;
+}
+
+function findStatedMeter({ linesAbove }: TabSystem): Meter | undefined {
   return linesAbove.map(parseMeter).findLast(Boolean);
 }
 

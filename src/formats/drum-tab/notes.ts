@@ -6,6 +6,8 @@ import type { TabBar } from './bars';
 import { isRest, listHitSymbols, replaceWords } from './rows';
 import { HAND_SYMBOLS, type SymbolMeaning, type Voice } from './symbols';
 
+const PARENTHESIZED_HIT = /\([xog]\)/gi;
+
 export interface RowVoice {
   label: string;
   /** Undefined when the label names no known instrument. */
@@ -55,7 +57,7 @@ function listRowEvents(
   { label, voice }: RowVoice,
   warnings: WarningCollector,
 ): ColumnEvent[] {
-  const symbols = replaceWords(text, (word) => {
+  const symbols = replaceWords(text.replace(PARENTHESIZED_HIT, '-g-'), (word) => {
     warnings.addCount('word', 'left out from between the barlines');
     return '-'.repeat(word.length);
   });

@@ -3,16 +3,15 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { MeasureDraft } from '../import-chart';
 import { assertMeasureCount } from '../import-limits';
 import type { WarningCollector } from '../import-warnings';
-import type { SystemAnnotations } from './annotations';
+import type { HeadedSystem } from './annotations';
 import type { TabBar } from './bars';
 import { isCountLine } from './count-line';
 import { isBracketLine, isRepeatLine, parseRepeatCount } from './repeat-marks';
-import type { TabSystem } from './systems';
 
 /** The text of one bracket: "--x3--" in "|--x3--|" or "<--x3-->". */
 const BRACKET_TEXT = /[^|<>[\]/\\ ][^|<>[\]/\\]*/g;
 
-export interface AnnotatedSystem extends TabSystem, SystemAnnotations {
+export interface AnnotatedSystem extends HeadedSystem {
   bars: TabBar[];
   /** Index of the system's first bar among all bars of the tab. */
   firstBarIndex: number;

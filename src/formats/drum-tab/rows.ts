@@ -59,6 +59,10 @@ export function listHitSymbols(text: string): string[] {
   return text.split('').filter((symbol) => !isRest(symbol));
 }
 
+export function getEndColumn({ startColumn, text }: TabCell): number {
+  return startColumn + text.length;
+}
+
 export function joinCells({ cells }: TabRow): string {
   return cells.map(({ text }) => text).join('');
 }

@@ -1,6 +1,7 @@
 import { intersectionBy, takeWhile } from 'es-toolkit';
 import { assertMeasureCount } from '../import-limits';
 import {
+  alignUndrawnRows,
   appendRow,
   inheritLabels,
   isFootRow,
@@ -44,7 +45,7 @@ export function groupSystems(lines: readonly string[]): TabDocument {
         measureCount += rows[0].cells.length;
         assertMeasureCount(measureCount);
         const linesAbove = moveLinesBelow(systems.at(-1), textLines);
-        systems.push({ linesAbove, rows, linesBelow: [] });
+        systems.push({ linesAbove, rows: alignUndrawnRows(rows), linesBelow: [] });
         textLines = [];
       }
     }

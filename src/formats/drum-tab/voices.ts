@@ -1,6 +1,7 @@
 import { PIECES } from '@/src/chart/kit';
 import type { Piece } from '@/src/chart/model';
 import { uniq } from 'es-toolkit';
+import type { WarningCollector } from '../import-warnings';
 import { FLOOR_TOM_NUMBER, type Instrument, type InstrumentType } from './instruments';
 import { findInstrument, type Legend } from './legend';
 import { joinCells, type TabRow } from './rows';
@@ -23,7 +24,11 @@ interface TabKit {
 }
 
 /** Returns the voice of each row whose instrument is known. */
-export function assignVoices(systems: readonly TabSystem[], legend: Legend): Map<TabRow, Voice> {
+export function assignVoices(
+  systems: readonly TabSystem[],
+  legend: Legend,
+  warnings: WarningCollector,
+): Map<TabRow, Voice> {
   const hasSmallTom = systems.some(({ rows }) => rows.some(({ label }) => label === 't'));
   const rows = systems.flatMap((system) => identifyRows(system.rows, legend, hasSmallTom));
   const drumText = joinRows(rows, 'kick') + joinRows(rows, 'snare');
@@ -32,7 +37,31 @@ export function assignVoices(systems: readonly TabSystem[], legend: Legend): Map
     crashNumbers: listNumbers(rows, 'crash'),
     hasOnlyCrosses: /x/i.test(joinRows(rows, 'kick')) && !/o/i.test(drumText),
   };
-  return new Map(rows.map((row) => [row.row, addHandSymbols(getVoice(row, kit), row.row)]));
+  const isUpperCase = hasOnlyCapitals(rows);
+  if (isUpperCase) warnings.addMessage('Every hit is a capital, so none was written as an accent.');
+
+  return new Map(
+    rows.map((row) => {
+      const voice = addHandSymbols(getVoice(row, kit), row.row);
+      return [row.row, isUpperCase ? removeAccents(voice) : voice];
+    }),
+  );
+}
+
+/** True when kick, snare and a cymbal all have capital hits, and no row has any other. */
+function hasOnlyCapitals(rows: readonly IdentifiedRow[]): boolean {
+  const hasCapitals = (type: InstrumentType): boolean => /[XO]/.test(joinRows(rows, type));
+  return (
+    !rows.some(({ row }) => /[a-z]/.test(joinCells(row))) &&
+    hasCapitals('kick') &&
+    hasCapitals('snare') &&
+    (hasCapitals('hiHat') || hasCapitals('ride'))
+  );
+}
+
+function removeAccents(voice: Voice): Voice {
+  const { x, o, f } = voice.symbols;
+  return { ...voice, symbols: { ...voice.symbols, X: x, O: o, F: f } };
 }
 
 /** Toms that share a label go from high to low: "t" is above "T", and so is an earlier "T". */

@@ -6,7 +6,7 @@ import { assertInputSize } from '../import-limits';
 import { splitRhythm } from '../import-meter';
 import { ImportError, type ImportResult } from '../import-result';
 import { createWarningCollector } from '../import-warnings';
-import { listGrooveQueries, parseGrooveParameters } from './link';
+import { isQueryTruncated, listGrooveQueries, parseGrooveParameters } from './link';
 import { readRows } from './rows';
 import { buildSwing, readSettings } from './settings';
 
@@ -28,6 +28,11 @@ export function importGrooveScribeUrl(url: string, createId: CreateId): ImportRe
   const warnings = createWarningCollector();
   warnings.addCount('more link', 'left out. Import each link on its own', queries.length - 1);
   const parameters = parseGrooveParameters(queries[0]);
+  if (isQueryTruncated(queries[0])) {
+    warnings.addMessage(
+      'This link seems to be cut short, so notes may be wrong. Copy the whole link.',
+    );
+  }
   if (parameters.has('author')) warnings.addMessage('The author’s name was left out.');
 
   const settings = readSettings(parameters);

@@ -8,6 +8,13 @@ const SHORT_LINK = /gscribe\.com\/share|goo\.gl\/|bit\.ly\/|tinyurl\.com\/|\.pag
 const PARAMETER_START = /[?&][a-z0-9]{1,16}=/i;
 /** A fragment, or the end of a Markdown, HTML or e-mail link. */
 const QUERY_END = /[#<>"]|\]\(http/;
+/** A link inside the query of a redirect, as mail and chat apps write it. */
+const EMBEDDED_LINK = /=(https?%3A[^\s&]+)/gi;
+const DOUBLE_ESCAPE = /%25(7C|20|2F)/gi;
+/** The start of a line that continues a wrapped link. */
+const LINK_REMAINDER = /^[^\s?:]{0,200}(?:&\w{1,16}=|\||%7C)/i;
+/** Chat apps end a link at its first "|", or shorten it inside a row. */
+const UNFINISHED_ROW = /^[hsk]=$|^[hsk]=\|.*[-a-z]$/i;
 const SENTENCE_PUNCTUATION = [...".,;?'’”`"];
 const TEXT_PARAMETERS = ['title', 'author', 'comments'];
 
@@ -16,16 +23,21 @@ export type GrooveParameters = ReadonlyMap<string, string>;
 
 /** True when `text` has a Groove Scribe link, whether or not that link holds notes. */
 export function hasGrooveScribeLink(text: string): boolean {
-  return hasGrooveParameters(text) || SHORT_LINK.test(text) || GROOVE_SCRIBE_ADDRESS.test(text);
+  return (
+    hasGrooveParameters(unescapeLinks(text)) ||
+    SHORT_LINK.test(text) ||
+    GROOVE_SCRIBE_ADDRESS.test(text)
+  );
 }
 
 /** Returns the query string of each groove link in `text`, without the text around it. */
 export function listGrooveQueries(text: string): string[] {
-  return text
-    .replaceAll('&amp;', '&')
-    .split(/[\r\n]|\s(?=https?:\/\/)/)
-    .filter(hasGrooveParameters)
-    .map(extractQuery);
+  const lines = unescapeLinks(text).split(/\r\n|[\r\n]|\s(?=https?:\/\/)/);
+  return joinWrappedLinks(lines).filter(hasGrooveParameters).map(extractQuery);
+}
+
+export function isQueryTruncated(query: string): boolean {
+  return UNFINISHED_ROW.test(query.slice(query.lastIndexOf('&') + 1));
 }
 
 export function parseGrooveParameters(query: string): GrooveParameters {
@@ -39,6 +51,30 @@ export function parseGrooveParameters(query: string): GrooveParameters {
 
 function hasGrooveParameters(text: string): boolean {
   return GROOVE_PARAMETER.test(text);
+}
+
+function unescapeLinks(text: string): string {
+  const escapedText = text.replaceAll('&amp;', '&');
+  const links = hasGrooveParameters(escapedText)
+    ? escapedText
+    : escapedText.replace(
+        EMBEDDED_LINK,
+        (_, link) => ` ${new URLSearchParams(`url=${link}`).get('url')}`,
+      );
+  return links.replace(DOUBLE_ESCAPE, '%$1');
+}
+
+function joinWrappedLinks(lines: readonly string[]): string[] {
+  const joinedLines: string[] = [];
+  let isInLink = false;
+  for (const line of lines) {
+    if (isInLink && LINK_REMAINDER.test(line)) joinedLines[joinedLines.length - 1] += line;
+    else {
+      joinedLines.push(line);
+      isInLink = PARAMETER_START.test(line.slice(line.lastIndexOf(' ') + 1));
+    }
+  }
+  return joinedLines;
 }
 
 /** A title may hold unencoded spaces, so a link can span several words of `line`. */

@@ -3,7 +3,7 @@ import type { MidiSetTempoEvent } from 'midi-file';
 import type { WarningCollector } from '../import-warnings';
 
 export const MICROSECONDS_PER_SECOND = 1_000_000;
-export const MICROSECONDS_PER_MINUTE = 60 * MICROSECONDS_PER_SECOND;
+const MICROSECONDS_PER_MINUTE = 60 * MICROSECONDS_PER_SECOND;
 /** 120 quarter notes per minute, which applies until a file's first tempo event. */
 export const DEFAULT_MICROSECONDS_PER_QUARTER = 500_000;
 

@@ -95,6 +95,12 @@ describe('symbols', () => {
     expectMeasures(content, [{ subdivision: 4, snare: '-x-x', kick: 'x-x-' }]);
   });
 
+  it('writes no accents for a whole kit in capitals, with a warning', () => {
+    const { content, warnings } = importLines('H|XXXO|', 'S|-O-O|', 'B|O-O-|');
+    expect(content).toEqual(importLines('H|xxxo|', 'S|-o-o|', 'B|o-o-|').content);
+    expect(warnings).toEqual([expect.stringContaining('Every hit is a capital')]);
+  });
+
   it.each(['   R L R R', 'St|R-L-R-R-|'])('reads the sticking line "%s"', (line) => {
     const { content } = importLines('SD|o-o-o-o-|', line);
     expectMeasures(content, [{ subdivision: 4, snare: 'xxxx', sticking: 'RLRR' }]);

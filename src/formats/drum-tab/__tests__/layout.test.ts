@@ -40,6 +40,9 @@ it.each([
   ['trailing spaces', TAB.replace(/$/gm, '  ')],
   ['mail quoting', TAB.replace(/^/gm, '> ')],
   ['forum tags', `[tab]${TAB}[/tab]`],
+  ['HTML tags', `<pre>${TAB}</pre>`],
+  ['wrapped rows', TAB.replace(/^.{28}/gm, '$&\n')],
+  ['a ghost note in parentheses', TAB.replace('-g-', '(o)')],
   ['a Markdown fence', `\`\`\`text\n${TAB}\n\`\`\``],
   ['colons after the labels', TAB.replace(/^(\w+)/gm, '$1: ')],
   ['colons in place of the first barline', TAB.replace(/^(\w+)\|/gm, '$1:')],
@@ -87,6 +90,23 @@ it('reads beats that only spaces separate', () => {
   expectMeasures(importLines('SD: oo-- o--- ---- ---o').content, [
     { snare: 'xx-- x--- ---- ---x' },
   ]);
+});
+
+it('aligns rows that have neither barlines nor drawn rests', () => {
+  const { content } = importLines('Hihat: x x x x x x x x', 'Snare:     o       o');
+  expectMeasures(content, [{ subdivision: 8, hhClosed: 'xxxxxxxx', snare: '--x---x-' }]);
+});
+
+it('joins beats that barlines separate, with a warning', () => {
+  const { content, warnings } = importLines('S|----|o--o|ooo|o---|', 'B|o---|----|---|--o-|');
+  expectMeasures(content, [
+    {
+      tuplets: [{ beatIndex: 2, slotCount: 3 }],
+      snare: '---- x--x xxx x',
+      kick: 'x--- ---- --- --x',
+    },
+  ]);
+  expect(warnings).toEqual(['The barlines were read as beats, 4 to a measure.']);
 });
 
 it('reads each line of a tab for one drum as a system', () => {
@@ -140,6 +160,11 @@ it.each([
   ['501 systems', 'S|o---o---|\n'.repeat(501), /more than 500 measures/],
   ['501 measures in one row', `S|${'o---|'.repeat(501)}`, /more than 500 measures/],
   ['501 measures without barlines', `S|${'o---'.repeat(4 * 501)}|`, /more than 500 measures/],
+  [
+    '501 measures through references',
+    `Verse\nS|o---|\n${'\nVerse\n'.repeat(500)}`,
+    /more than 500 measures/,
+  ],
   ['42 rows in one system', 'T|o---|\nC|x---|\n'.repeat(21), /more than 40 rows/],
   ['more than 2 MB', TAB.padEnd(2 * 1024 * 1024 + 1), /2 MB/],
 ])('refuses %s', (_name, text, message) => {

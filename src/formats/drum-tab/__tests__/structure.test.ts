@@ -64,7 +64,20 @@ describe('sections and cues', () => {
     expect(measures.map(({ cue }) => cue)).toEqual([undefined, 'build']);
   });
 
-  it('reports a section that only refers to an earlier one', () => {
+  it.each(['Verse', 'Repeat verse', '(same as the verse)', '[VERSE]'])(
+    'copies the earlier section for "%s", with a warning',
+    (line) => {
+      const { content, warnings } = importLines('Verse', ROW, '', line, '', 'Outro', 'S|oooo|');
+      expect(content).toEqual(importLines('Verse', ROW, 'Verse', ROW, 'Outro', 'S|oooo|').content);
+      expect(warnings).toEqual([expect.stringContaining('the earlier “Verse” was copied')]);
+    },
+  );
+
+  it('gives a copied section the repeat count of its reference', () => {
+    expect(listRepeatRanges('Verse x2', ROW, '', 'Repeat verse x4')).toEqual(['0-1 x2', '2-3 x4']);
+  });
+
+  it('reports a section that has no measures anywhere', () => {
     const { warnings } = importLines('Verse', ROW, '', 'Chorus x2', '', 'Outro', ROW);
     expect(warnings).toEqual(['“Chorus” has no measures under it and was left out.']);
   });
