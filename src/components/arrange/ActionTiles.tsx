@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, maxHeight: 96, flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
-    minHeight: 56,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  compact: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  compact: { flexDirection: 'row', gap: spacing.sm },
   label: { flexShrink: 1 },
   pressed: { backgroundColor: colors.cardRaised },
   disabled: { opacity: opacities.disabled },

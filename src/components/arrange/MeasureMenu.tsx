@@ -17,9 +17,10 @@ import { RepeatCard } from './RepeatCard';
 import { SectionChips } from './SectionChips';
 import { useMeasureActions } from './useMeasureActions';
 
-/** The menu leaves this much of the window to the staff, unless it would be under `MIN_HEIGHT`. */
+/** The height of the menu of a plain measure. */
+const MIN_HEIGHT = 620;
+/** A longer menu scrolls, and leaves this much of the window to the staff. */
 const STAFF_CLEARANCE = 220;
-const MIN_HEIGHT = 520;
 
 interface MeasureMenuProps {
   isOpen: boolean;
@@ -67,7 +68,9 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
           <SectionChips onNamed={onClose} />
         </Section>
         <View style={styles.tiles}>
-          <ActionTiles actions={[actions.duplicate, actions.insert, reorder, actions.delete]} />
+          <View style={styles.mainTiles}>
+            <ActionTiles actions={[actions.duplicate, actions.insert, reorder, actions.delete]} />
+          </View>
           <DetailTiles
             leadingActions={[actions.copy, actions.paste]}
             onOpenTimeSig={() => onOpenSheet({ name: 'timeSig' })}
@@ -89,4 +92,5 @@ function MenuContent({ onOpenSheet, onClose }: MenuContentProps): ReactElement {
 const styles = StyleSheet.create({
   menu: { flexShrink: 1 },
   tiles: { gap: spacing.sm },
+  mainTiles: { minHeight: 60 },
 });

@@ -10,6 +10,7 @@ import { formatRange } from '@/src/chart/measure-range';
 import { AppText, SheetAction, SheetHeader } from '@/src/components/controls';
 import { selectIsSelectingRange, useEditor, useSelectedRange } from '@/src/context/editor-context';
 import { useBackButton } from '@/src/hooks/useBackButton';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
 import { colors, sizes, spacing } from '@/src/theme';
 
 import { ActionTiles } from './ActionTiles';
@@ -17,6 +18,7 @@ import { ArrangeSheets, type SheetRequest } from './ArrangeSheets';
 import { listHairpinActions } from './hairpin-drafts';
 import { LimitBanner } from './LimitBanner';
 import { RangePresets } from './RangePresets';
+import { RangePreview } from './RangePreview';
 import { RangeSteppers } from './RangeSteppers';
 import { useMeasureActions } from './useMeasureActions';
 
@@ -49,6 +51,8 @@ function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElemen
   const selectRange = useEditor((state) => state.selectRange);
   const range = useSelectedRange();
   const actions = useMeasureActions(onDone);
+  const { isTablet, isLandscape } = useScreenLayout();
+  const hasColumns = isTablet && isLandscape;
   useBackButton(useIsFocused(), onDone);
 
   const repeat = { label: 'Repeat', icon: Repeat, onPress: () => onOpenSheet({ name: 'repeat' }) };
@@ -72,20 +76,28 @@ function RangeControls({ onOpenSheet, onDone }: RangeControlsProps): ReactElemen
           trailing={<SheetAction label="Done" isPrimary onPress={onDone} />}
         />
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
-        <RangeSteppers
-          range={range}
-          measureCount={content.measureOrder.length}
-          onChange={selectRange}
-        />
-        <AppText variant="description" color="textSecondary">
-          Tap the last measure on the staff, or pick a length.
-        </AppText>
-        <RangePresets content={content} range={range} onChange={selectRange} />
-        <LimitBanner actions={[actions.pasteOver, actions.duplicate]} />
-        <ActionTiles actions={[actions.copy, actions.pasteOver, actions.duplicate]} />
-        <ActionTiles actions={[repeat, ...hairpins]} />
-        <ActionTiles actions={[timeSig, actions.clear, actions.delete]} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.body, hasColumns && styles.columns]}
+      >
+        <View style={[styles.group, hasColumns && styles.column]}>
+          {hasColumns && <RangePreview content={content} range={range} />}
+          <RangeSteppers
+            range={range}
+            measureCount={content.measureOrder.length}
+            onChange={selectRange}
+          />
+          <AppText variant="description" color="textSecondary">
+            Tap the last measure on the staff, or pick a length.
+          </AppText>
+          <RangePresets content={content} range={range} onChange={selectRange} />
+        </View>
+        <View style={[styles.group, styles.actions, hasColumns && styles.column]}>
+          <LimitBanner actions={[actions.pasteOver, actions.duplicate]} />
+          <ActionTiles actions={[actions.copy, actions.pasteOver, actions.duplicate]} />
+          <ActionTiles actions={[repeat, ...hairpins]} />
+          <ActionTiles actions={[timeSig, actions.clear, actions.delete]} />
+        </View>
       </ScrollView>
     </View>
   );
@@ -101,7 +113,10 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  hint: { textAlign: 'center' },
+  columns: { maxWidth: 2 * sizes.maxContentWidth, flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1, justifyContent: 'center' },
+  group: { gap: spacing.sm },
+  actions: { flexGrow: 1 },
 });

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { setSectionName } from '@/src/chart/edits/marks';
 import { MAX_SECTION_LENGTH } from '@/src/chart/model';
 import { getNextExerciseName } from '@/src/chart/sections';
-import { Chip, ChipGroup } from '@/src/components/controls';
+import { Chip } from '@/src/components/controls';
 import { selectSelectedMeasure, useEditor } from '@/src/context/editor-context';
+import { spacing } from '@/src/theme';
 
 import { MarkTextDialog } from './MarkTextDialog';
 
@@ -46,9 +47,9 @@ export function SectionChips({ onNamed }: SectionChipsProps): ReactElement {
   const customName = section && !presetNames.includes(section) ? section : undefined;
 
   return (
-    <>
-      <ChipGroup>{FIRST_ROW_NAMES.map((name) => renderChip(name))}</ChipGroup>
-      <ChipGroup>
+    <View style={styles.rows}>
+      <View style={styles.row}>{FIRST_ROW_NAMES.map((name) => renderChip(name))}</View>
+      <View style={styles.row}>
         {SECOND_ROW_NAMES.map((name) => renderChip(name))}
         {renderChip(exerciseName, 'Exercise')}
         <View style={styles.cell}>
@@ -58,7 +59,7 @@ export function SectionChips({ onNamed }: SectionChipsProps): ReactElement {
             onPress={() => setIsTyping(true)}
           />
         </View>
-      </ChipGroup>
+      </View>
       {isTyping && (
         <MarkTextDialog
           title="Section name"
@@ -69,10 +70,13 @@ export function SectionChips({ onNamed }: SectionChipsProps): ReactElement {
           onClose={() => setIsTyping(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { gap: spacing.xs },
+  // With the usual gap between chips, a row would not fit a phone that is 360 points wide.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   cell: { flexGrow: 1, maxWidth: '100%' },
 });
