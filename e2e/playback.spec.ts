@@ -82,3 +82,17 @@ test('silences a ringing cymbal on Stop', async ({ page }) => {
   await expect(getButton(page, 'Play')).toBeVisible();
   expect(await getRemainingSoundSeconds(page)).toBeLessThan(0.02);
 });
+
+test('stops when the app goes to the background', async ({ page }) => {
+  await openEditor(page, buildChart([{ crash: 'x', repeatEnd: true, repeatCount: 16 }]));
+  await tapButton(page, 'Play');
+  await waitForSounds(page, 1);
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expect(getButton(page, 'Play')).toBeVisible();
+  expect(await getRemainingSoundSeconds(page)).toBeLessThanOrEqual(0);
+});

@@ -42,7 +42,7 @@ const SAMPLE_TEXTS = [
 
 export const timeSigArbitrary = fc.constantFrom(...(Object.keys(TIME_SIGS) as TimeSig[]));
 
-export const swingArbitrary = fc.record(
+const swingArbitrary = fc.record(
   { subdivision: fc.constantFrom(8, 16), percent: fc.nat(MAX_SWING_PERCENT) },
   { noNullPrototype: true },
 );

@@ -7,6 +7,10 @@ interface ScheduledSound {
   /** On the audio clock. */
   startSeconds: number;
   endSeconds: number;
+  /** How long before `startSeconds` it was scheduled. */
+  leadSeconds: number;
+  /** `startSeconds` on the page's `performance` clock. */
+  startTimestampMs: number;
 }
 
 interface AudioRecording {
@@ -17,8 +21,8 @@ interface AudioRecording {
 declare const window: Window & { audioRecording: AudioRecording };
 
 /** Records every source that the app starts on its AudioContext. Call it before the app loads. */
-export async function recordAudio(page: Page): Promise<void> {
-  await page.addInitScript(limitClockSteps);
+export async function recordAudio(page: Page, { hidesStalls = true } = {}): Promise<void> {
+  if (hidesStalls) await page.addInitScript(limitClockSteps);
   await page.addInitScript(() => {
     const recording: AudioRecording = (window.audioRecording = { sounds: [] });
     const urls = new WeakMap<object, string | undefined>();
@@ -41,7 +45,14 @@ export async function recordAudio(page: Page): Promise<void> {
     const { start, stop } = AudioBufferSourceNode.prototype;
     AudioBufferSourceNode.prototype.start = function (startSeconds = 0, ...rest) {
       const name = urls.get(this.buffer!)?.match(/([\w-]+)-(soft|medium|hard)-\d/)?.[1] ?? 'click';
-      const sound = { name, startSeconds, endSeconds: startSeconds + this.buffer!.duration };
+      const leadSeconds = startSeconds - this.context.currentTime;
+      const sound = {
+        name,
+        startSeconds,
+        endSeconds: startSeconds + this.buffer!.duration,
+        leadSeconds,
+        startTimestampMs: performance.now() + leadSeconds * 1000,
+      };
       soundsBySource.set(this, sound);
       recording.sounds.push(sound);
       recording.context = this.context;
@@ -60,8 +71,12 @@ export async function waitForSounds(page: Page, count: number): Promise<string[]
   return (await listSounds(page)).slice(0, count);
 }
 
+export function readRecordedSounds(page: Page): Promise<ScheduledSound[]> {
+  return page.evaluate(() => window.audioRecording.sounds);
+}
+
 export async function listSounds(page: Page): Promise<string[]> {
-  const sounds = sortBy(await page.evaluate(() => window.audioRecording.sounds), ['startSeconds']);
+  const sounds = sortBy(await readRecordedSounds(page), ['startSeconds']);
   return sounds.map(
     ({ name, startSeconds }) =>
       `${name}@${Math.round((startSeconds - sounds[0].startSeconds) * 1000)}`,

@@ -16,7 +16,7 @@ import {
 import { createRange, type MeasureRange } from './measure-range';
 import type { ChartContent } from './model';
 
-export interface EditOptions {
+interface EditOptions {
   mergeKey?: MergeKey;
   /** Index in the edited content. By default the selection stays on its measure. */
   selectedMeasureIndex?: number;

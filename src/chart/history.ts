@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ChartContent } from './model';
 
-export const MAX_UNDO_STEP_COUNT = 200;
+const MAX_UNDO_STEP_COUNT = 200;
 
 /** Consecutive entries with the same key merge into one, so that one drag is one step. */
 export type MergeKey = string | symbol;

@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -21,8 +22,11 @@ import { acquireWakeLock } from '@/src/services/keep-awake';
 
 import { useServices } from './services-context';
 
-/** The source key of the chart that is open in the Editor or the stage view. */
-export const CHART_SOURCE_KEY = 'open-chart';
+/**
+ * The default source key of the hooks below. Each screen has its own, so the Editor does not render
+ * for the playback of the stage view that covers it.
+ */
+export const SourceKeyContext = createContext<string | undefined>(undefined);
 
 const PlayerContext = createContext<Player | null>(null);
 
@@ -48,11 +52,17 @@ export function usePlayer(): Player {
   return useRequiredContext(PlayerContext, 'PlayerProvider');
 }
 
+function useSourceKey(explicitKey: string | undefined): string | undefined {
+  const screenKey = useContext(SourceKeyContext);
+  return explicitKey ?? screenKey;
+}
+
 /** Selects from the state of one source, which reads as stopped while another one plays. */
 export function usePlayerState<Selection>(
   selector: (state: PlayerState) => Selection,
-  sourceKey: string = CHART_SOURCE_KEY,
+  explicitKey?: string,
 ): Selection {
+  const sourceKey = useSourceKey(explicitKey);
   const { store } = usePlayer();
   return useStore(store, (state) =>
     selector(state.sourceKey === sourceKey ? state : store.getInitialState()),
@@ -64,12 +74,13 @@ export function usePlaybackStatus(sourceKey?: string): PlaybackStatus {
 }
 
 /** Just after an edit has removed measures, the index can be beyond the end of the chart. */
-export function usePlayingMeasureIndex(sourceKey?: string): number | null {
-  return usePlayerState((state) => state.measureIndex, sourceKey);
+export function usePlayingMeasureIndex(): number | null {
+  return usePlayerState((state) => state.measureIndex);
 }
 
 /** The sounding slot of one source. It changes without a React render. */
-export function usePlayhead(sourceKey: string = CHART_SOURCE_KEY): SharedValue<Playhead | null> {
+export function usePlayhead(explicitKey?: string): SharedValue<Playhead | null> {
+  const sourceKey = useSourceKey(explicitKey);
   const { store, playheadStore } = usePlayer();
   const playhead = useSharedValue<Playhead | null>(null);
 

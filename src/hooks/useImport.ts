@@ -12,12 +12,12 @@ const READ_FAILURE_MESSAGES = {
 };
 
 /** Where the input came from, which decides where its error is shown. */
-export type ImportOrigin = keyof typeof READ_FAILURE_MESSAGES;
+type ImportOrigin = keyof typeof READ_FAILURE_MESSAGES;
 
 /** Resolves null when the user cancels. */
 type LoadSource = () => Promise<ImportSource | null>;
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' | 'loading' }
   | { status: 'failed'; origin: ImportOrigin; message: string }
   | { status: 'imported'; source: ImportSource; result: ImportResult };

@@ -18,15 +18,15 @@ const TIMER_INTERVAL_MS = 16;
 
 export type PlaybackStatus = 'stopped' | 'countingIn' | 'playing' | 'failed';
 
-/** Changes only for a measure, a jump or a count-in beat, so it can drive React renders. */
+/** Changes twice per measure and once per count-in beat, so it can drive React renders. */
 export interface PlayerState {
   /** Identifies what is playing, or what failed to play. */
   sourceKey: string | null;
   status: PlaybackStatus;
   /** The start measure until the first slot sounds. */
   measureIndex: number | null;
-  /** The target of a repeat, ending or loop, shortly before playback jumps to it. */
-  jumpMeasureIndex: number | null;
+  /** The measure that playback moves to, from about 350 ms before it does. */
+  upcomingMeasureIndex: number | null;
   repeatPasses: RepeatPasses;
   /** Counted from 1. */
   countInBeat: number | null;
@@ -61,7 +61,7 @@ const STOPPED: PlayerState = {
   sourceKey: null,
   status: 'stopped',
   measureIndex: null,
-  jumpMeasureIndex: null,
+  upcomingMeasureIndex: null,
   repeatPasses: NO_REPEAT_PASSES,
   countInBeat: null,
   bpm: null,
@@ -100,7 +100,7 @@ export function createPlayer(output: AudioOutput): Player {
 
   function publishSlot(
     { measureIndex, slot, tick, repeatPasses, bpm, countInBeat }: PlayedSlot,
-    jumpMeasureIndex: number | null = null,
+    upcomingMeasureIndex: number | null = null,
   ): void {
     const isCountingIn = countInBeat !== undefined;
     setStateIfChanged(playheadStore, isCountingIn ? null : { measureIndex, slot, tick });
@@ -108,7 +108,7 @@ export function createPlayer(output: AudioOutput): Player {
       sourceKey: store.getState().sourceKey,
       status: isCountingIn ? 'countingIn' : 'playing',
       measureIndex,
-      jumpMeasureIndex,
+      upcomingMeasureIndex,
       repeatPasses,
       countInBeat: countInBeat ?? null,
       bpm,
@@ -132,9 +132,11 @@ export function createPlayer(output: AudioOutput): Player {
         return;
       }
       suspendedMs = 0;
-      const { audibleSlot, jumpMeasureIndex, hasEnded } = scheduler.advance(context.currentTime);
+      const { audibleSlot, upcomingMeasureIndex, hasEnded } = scheduler.advance(
+        context.currentTime,
+      );
       if (hasEnded) endPlayback(STOPPED);
-      else if (audibleSlot) publishSlot(audibleSlot, jumpMeasureIndex);
+      else if (audibleSlot) publishSlot(audibleSlot, upcomingMeasureIndex);
     }
 
     timer = setInterval(advancePlayback, TIMER_INTERVAL_MS);

@@ -24,11 +24,11 @@ export interface PlaybackSource extends StartOptions {
   getOptions: () => LiveOptions;
 }
 
-export interface SchedulerProgress {
+interface SchedulerProgress {
   /** The slot that is sounding; undefined before the first. */
   audibleSlot: PlayedSlot | undefined;
-  /** The target of a repeat, ending or loop, from about 350 ms before playback jumps to it. */
-  jumpMeasureIndex: number | undefined;
+  /** The next measure other than the sounding one, once it is in the look-ahead window. */
+  upcomingMeasureIndex: number | undefined;
   hasEnded: boolean;
 }
 
@@ -80,19 +80,14 @@ export function createScheduler(
       while (upcomingSlots.length > 0 && upcomingSlots[0].timeSeconds <= nowSeconds) {
         audibleSlot = upcomingSlots.shift();
       }
+      const upcomingSlot = upcomingSlots.find(
+        (slot) => slot.measureIndex !== audibleSlot?.measureIndex,
+      );
       return {
         audibleSlot,
-        jumpMeasureIndex: audibleSlot && findJumpTarget(audibleSlot, upcomingSlots),
+        upcomingMeasureIndex: upcomingSlot?.measureIndex,
         hasEnded: cursor.timeSeconds <= nowSeconds,
       };
     },
   };
-}
-
-function findJumpTarget(
-  { measureIndex }: PlayedSlot,
-  upcomingSlots: readonly PlayedSlot[],
-): number | undefined {
-  const nextIndex = upcomingSlots.find((slot) => slot.measureIndex !== measureIndex)?.measureIndex;
-  return nextIndex === measureIndex + 1 ? undefined : nextIndex;
 }

@@ -6,7 +6,7 @@ import type { FileStore } from '@/src/storage/file-store';
 const MIN_FREE_BYTES = 20 * 1024 * 1024;
 
 /** Neither platform has an error code for a full disk, so call this after a write has failed. */
-export function isDiskFull(): boolean {
+function isDiskFull(): boolean {
   // iOS reports null when it cannot determine the free space.
   const freeBytes: number | null = Paths.availableDiskSpace;
   return freeBytes !== null && freeBytes < MIN_FREE_BYTES;

@@ -25,15 +25,21 @@ export function PracticeFooter(): ReactElement {
             variant="description"
             color="textSecondary"
             allowFontScaling={false}
-            numberOfLines={1}
+            numberOfLines={2}
+            style={styles.labels}
           >
-            {labels.length > 0 ? labels.join(' · ') : 'Plays as written'}
+            {labels.length > 0 ? joinLabels(labels) : 'Plays as written'}
           </AppText>
         </View>
         <PlayButton />
       </View>
     </View>
   );
+}
+
+/** Joins `labels` into text that wraps only between them. */
+function joinLabels(labels: readonly string[]): string {
+  return labels.map((label) => label.replaceAll(' ', '\u00a0')).join('\u00a0· ');
 }
 
 const styles = StyleSheet.create({
@@ -46,5 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   summary: { flex: 1 },
-  tempo: { fontSize: 20 },
+  // With two lines of labels the summary is as tall as Play, so the sheet's content never moves.
+  tempo: { fontSize: 20, lineHeight: 24 },
+  labels: { lineHeight: 16 },
 });

@@ -26,10 +26,11 @@ export function StageStaff({
   const [{ sizePercent, isCompact }] = useSettings(stageSettings);
   const { isTablet } = useScreenLayout();
   const playhead = usePlayhead();
+  const upcomingMeasureIndex = usePlayerState((state) => state.upcomingMeasureIndex);
   const firstIndex = useLoopRange()?.startIndex ?? startMeasureIndex;
-  // The selection marks where playback starts or jumps, which scrolls it into view before it is due.
-  const selectedIndex = usePlayerState(({ status, measureIndex, jumpMeasureIndex }) =>
-    status === 'playing' ? jumpMeasureIndex : (measureIndex ?? firstIndex),
+  // The selection marks where playback starts, which scrolls it into view before it is due.
+  const selectedIndex = usePlayerState(({ status, measureIndex }) =>
+    status === 'playing' ? null : (measureIndex ?? firstIndex),
   );
 
   return (
@@ -40,6 +41,7 @@ export function StageStaff({
       isPageTurning
       selection={selectedIndex === null ? undefined : createRange(selectedIndex)}
       playhead={playhead}
+      upcomingMeasureIndex={upcomingMeasureIndex ?? undefined}
       onLongPressMeasure={onLongPressMeasure}
     />
   );

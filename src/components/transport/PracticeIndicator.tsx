@@ -26,7 +26,8 @@ export function PracticeIndicator(): ReactNode {
         variant="badge"
         color="accent"
         allowFontScaling={false}
-        numberOfLines={2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.summary}
       >
         {summary.join(' · ')}
@@ -37,13 +38,13 @@ export function PracticeIndicator(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: {
+    height: 22,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     backgroundColor: colors.accentTint,
   },
-  summary: { flexShrink: 1, lineHeight: 14 },
+  summary: { flexShrink: 1 },
 });

@@ -3,13 +3,15 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useId,
   useRef,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { AppState } from 'react-native';
 
 import { useEditorStore } from '@/src/context/editor-context';
-import { CHART_SOURCE_KEY, usePlayer } from '@/src/context/player-context';
+import { SourceKeyContext, usePlayer } from '@/src/context/player-context';
 import { useSettings } from '@/src/context/settings-context';
 import { usePracticeSettings } from '@/src/hooks/usePracticeSettings';
 import { useRequiredContext } from '@/src/hooks/useRequiredContext';
@@ -34,6 +36,7 @@ export function TransportProvider({
   children,
 }: TransportProviderProps): ReactElement {
   const player = usePlayer();
+  const sourceKey = useId();
   const editorStore = useEditorStore();
   const [{ loop, countIn, countInBars }] = useSettings(transportSettings);
   const [practice] = usePracticeSettings();
@@ -47,8 +50,14 @@ export function TransportProvider({
   useFocusEffect(
     useCallback(() => {
       player.prepareAudio();
-      return () => player.stop(CHART_SOURCE_KEY);
-    }, [player]),
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') player.prepareAudio();
+      });
+      return () => {
+        subscription.remove();
+        player.stop(sourceKey);
+      };
+    }, [player, sourceKey]),
   );
 
   function getOptions(): LiveOptions {
@@ -59,7 +68,7 @@ export function TransportProvider({
 
   function playChart(): void {
     const { selectedMeasureIndex } = editorStore.getState();
-    void player.play(CHART_SOURCE_KEY, {
+    void player.play(sourceKey, {
       startMeasureIndex:
         getOptions().loopRange?.startIndex ?? startMeasureIndex ?? selectedMeasureIndex,
       countInBars: countIn ? countInBars : 0,
@@ -68,7 +77,11 @@ export function TransportProvider({
     });
   }
 
-  return <PlayChartContext value={playChart}>{children}</PlayChartContext>;
+  return (
+    <SourceKeyContext value={sourceKey}>
+      <PlayChartContext value={playChart}>{children}</PlayChartContext>
+    </SourceKeyContext>
+  );
 }
 
 export function usePlayChart(): () => void {

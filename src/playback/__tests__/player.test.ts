@@ -30,7 +30,7 @@ function listUnstoppedSources() {
 }
 
 describe('state', () => {
-  it('changes once per count-in beat and measure, never per slot', async () => {
+  it('changes for a count-in beat, an upcoming measure and a measure, never for a slot', async () => {
     await playChart([{}, {}], { countInBars: 1 });
     const states = [];
     player.store.subscribe((state) =>
@@ -42,6 +42,7 @@ describe('state', () => {
       'countingIn 2',
       'countingIn 3',
       'countingIn 4',
+      'playing 0',
       'playing 0',
       'playing 1',
       'stopped null',

@@ -89,12 +89,12 @@ describe('timing', () => {
     expect(Object.values(playback.times).flat()).toHaveLength(4 * 32 * 2);
   });
 
-  it('reports the target of a repeat shortly before the jump, and not the next measure', () => {
+  it('reports the upcoming measure shortly before each barline, also at a repeat', () => {
     const playback = startPlayback(buildChart([{}, { repeatEnd: true }]));
-    const targets = [1.9, 3.5, 3.7, 4.1].map(
-      (seconds) => playback.runUntil(seconds).jumpMeasureIndex,
+    const indexes = [1.9, 3.5, 3.7, 4.1].map(
+      (seconds) => playback.runUntil(seconds).upcomingMeasureIndex,
     );
-    expect(targets).toEqual([undefined, undefined, 0, undefined]);
+    expect(indexes).toEqual([1, undefined, 0, undefined]);
   });
 
   it('drifts by less than a microsecond in 30 minutes of thirty-seconds at 300 BPM', () => {

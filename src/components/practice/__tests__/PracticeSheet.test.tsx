@@ -33,6 +33,13 @@ it('loops a section that is chosen by its name and number', async () => {
   expect(audio.listSampleNames()).toEqual(['tom1-medium-1', 'tom2-medium-1', 'tom1-medium-1']);
 });
 
+it('selects the first measure of a new loop', async () => {
+  await pressControl('Loop measures', 'switch');
+  await pressControl('Chorus, Measure 2', 'radio');
+  await pressControl('Done');
+  expect(screen.getByLabelText(/^Measure 2 of 4/)).toBeOnTheScreen();
+});
+
 it('shows the tempo that the trainer has reached', async () => {
   await pressControl('Loop measures', 'switch');
   await pressControl('Speed trainer', 'switch');

@@ -23,6 +23,11 @@ it('plays from the top, whatever the Editor has selected', async () => {
   expect(audio.listSampleNames()).toEqual(['kick-medium-1']);
 });
 
+it('does not move the grid of the Editor behind it', async () => {
+  await pressControl('Play');
+  expect(screen.getByLabelText(/^Measure 2 of 3/, { includeHiddenElements: true })).toBeTruthy();
+});
+
 it('shows the measure number outside a named section', async () => {
   await pressControl('Play');
   expect(screen.getByLabelText('Measure: 1 of 3')).toBeOnTheScreen();

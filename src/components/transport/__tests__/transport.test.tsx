@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
 import { buildChart } from '@/test/chart-builders';
 import { advanceTime, openChart, pressControl } from '@/test/playback-screen';
@@ -6,6 +7,7 @@ import { advanceTime, openChart, pressControl } from '@/test/playback-screen';
 let audio;
 
 beforeEach(async () => {
+  AppState.addEventListener.mockClear();
   audio = await openChart(buildChart([{ kick: 'x' }, { snare: 'x' }]));
 });
 
@@ -23,6 +25,12 @@ describe('an interruption', () => {
   it('stops playback and suspends the context', () => {
     expect(audio.listSampleNames()).toEqual(['kick-medium-1']);
     expect(audio.context.state).toBe('suspended');
+  });
+
+  it('ends with a running driver when the app is active again', async () => {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await advanceTime(0);
+    expect(audio.context.state).toBe('running');
   });
 
   it('does not prevent the next Play', async () => {
