@@ -86,6 +86,8 @@ export async function insertPattern(
   await tapButton(page, 'Grooves');
   await expect(list).toBeInViewport({ ratio: 0.99 });
   await selectRadio(page, tab);
+  // The render that checks a tab also replaces the list.
+  await expect(page.getByRole('radio', { name: tab, exact: true })).toBeChecked();
   if (measureCount) await selectRadio(page, formatCount(measureCount, 'measure'));
 
   const insertButton = getButton(page, `Insert ${name}`);
