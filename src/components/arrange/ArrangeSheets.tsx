@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/src/components/controls';
+import { useEditor } from '@/src/context/editor-context';
 
 import type { HairpinDraft } from './hairpin-drafts';
 import { HairpinForm } from './HairpinForm';
 import { ReorderForm } from './ReorderForm';
+import { REORDER_ROW_HEIGHT } from './ReorderRow';
 import { RepeatPanel } from './RepeatPanel';
 import { SectionsPanel } from './SectionsPanel';
 import { TimeSigPanel } from './TimeSigPanel';
+
+/** Fits the nine sections of a typical song. A height that grew would move rows under a finger. */
+const SECTIONS_HEIGHT = 760;
+/** The header, and the padding under the last row. */
+const REORDER_FRAME_HEIGHT = 64;
 
 export type SheetRequest =
   | { name: 'reorder' | 'repeat' | 'sections' | 'timeSig' }
@@ -27,6 +34,8 @@ export function ArrangeSheets({
   onClose,
   onDone = onClose,
 }: ArrangeSheetsProps): ReactElement {
+  const measureCount = useEditor((state) => state.content.measureOrder.length);
+
   return (
     <>
       <Sheet isOpen={request?.name === 'hairpin'} onClose={onClose}>
@@ -40,10 +49,21 @@ export function ArrangeSheets({
       <Sheet isOpen={request?.name === 'timeSig'} onClose={onClose}>
         <TimeSigPanel onClose={onDone} />
       </Sheet>
-      <Sheet isOpen={request?.name === 'sections'} isTall onClose={onClose}>
+      <Sheet
+        isOpen={request?.name === 'sections'}
+        isTall
+        preferredHeight={SECTIONS_HEIGHT}
+        onClose={onClose}
+      >
         <SectionsPanel onClose={onDone} />
       </Sheet>
-      <Sheet isOpen={request?.name === 'reorder'} isTall canSwipeToClose={false} onClose={onClose}>
+      <Sheet
+        isOpen={request?.name === 'reorder'}
+        isTall
+        preferredHeight={REORDER_FRAME_HEIGHT + measureCount * REORDER_ROW_HEIGHT}
+        canSwipeToClose={false}
+        onClose={onClose}
+      >
         <ReorderForm onClose={onClose} />
       </Sheet>
     </>

@@ -4,7 +4,8 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/src/hooks/useKeyboardHeight';
-import { colors, fadeIn, radii, spacing } from '@/src/theme';
+import { useScreenLayout } from '@/src/hooks/useScreenLayout';
+import { colors, fadeIn, radii, sizes, spacing } from '@/src/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,6 +21,7 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const { isLandscape, isTablet } = useScreenLayout();
 
   return (
     <Overlay isOpen onClose={onClose}>
@@ -33,7 +35,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.panel}
+          style={[styles.panel, isLandscape && !isTablet && styles.widePanel]}
           contentContainerStyle={styles.content}
         >
           <View style={styles.text}>
@@ -110,6 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
+  widePanel: { maxWidth: sizes.maxContentWidth },
   content: { gap: spacing.lg, padding: 20 },
   text: { gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },

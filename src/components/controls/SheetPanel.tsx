@@ -71,7 +71,7 @@ export function SheetPanel({
           <View
             style={[
               { maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom },
-              isTall && { height: Math.min(maxHeight, preferredHeight) },
+              isTall && { height: Math.min(maxHeight, preferredHeight + insets.bottom) },
             ]}
           >
             {children}
