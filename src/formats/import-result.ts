@@ -2,7 +2,7 @@ import type { ChartContent } from '@/src/chart/model';
 
 export interface ImportResult {
   content: ChartContent;
-  /** One user-facing sentence for each kind of thing that was dropped, moved or replaced. */
+  /** One user-facing sentence for each kind of element that was dropped, moved or replaced. */
   warnings: string[];
 }
 

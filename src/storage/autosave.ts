@@ -22,7 +22,7 @@ interface AutosaveOptions {
 export function createAutosave({ clock, save, onResult }: AutosaveOptions): Autosave {
   let cancelTimer: CancelTimer | undefined;
 
-  function schedule(delayMs: number): void {
+  function scheduleFlush(delayMs: number): void {
     cancelTimer ??= clock.startTimer(flush, delayMs);
   }
 
@@ -34,12 +34,12 @@ export function createAutosave({ clock, save, onResult }: AutosaveOptions): Auto
     } catch (error) {
       if (!(error instanceof StorageError)) throw error;
       onResult(error.failure);
-      schedule(RETRY_DELAY_MS);
+      scheduleFlush(RETRY_DELAY_MS);
       return error;
     }
     onResult(null);
     return undefined;
   }
 
-  return { schedule: () => schedule(SAVE_DELAY_MS), flush };
+  return { schedule: () => scheduleFlush(SAVE_DELAY_MS), flush };
 }

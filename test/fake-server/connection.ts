@@ -41,7 +41,7 @@ export function createFakeConnection(server: FakeServer): FakeConnection {
   const stalledExchanges: StalledExchange[] = [];
   let selectFault: SelectFault = () => undefined;
 
-  async function exchange(
+  async function exchangeMessages(
     request: FakeRequest,
     signal: AbortSignal | undefined,
   ): Promise<FakeResponse> {
@@ -91,7 +91,7 @@ export function createFakeConnection(server: FakeServer): FakeConnection {
       const request = toFakeRequest(config);
       requests.push(request);
       return toAxiosResponse(
-        await exchange(request, config.signal as AbortSignal | undefined),
+        await exchangeMessages(request, config.signal as AbortSignal | undefined),
         config,
       );
     },
