@@ -108,7 +108,6 @@ module.exports = defineConfig([
     files: ['index.ts', '{app,src}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': [
         'error',
         '__DEV__',

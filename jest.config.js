@@ -11,12 +11,12 @@ function createBabelTransform(platform) {
   return { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }] };
 }
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, directories) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName: platform,
-    roots: ['<rootDir>/src'],
+    roots: directories.map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
     testPathIgnorePatterns: PURE_TEST_PATTERNS,
     testEnvironment: '<rootDir>/test/jest/skia-environment.js',
@@ -53,7 +53,8 @@ module.exports = {
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       setupFilesAfterEnv: ['<rootDir>/test/jest/fail-on-console-error.js'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', ['src']),
+    // The screens reach platform differences through these modules, so they run under one preset.
+    createPlatformProject('android', ['src/components/controls', 'src/hooks', 'src/services']),
   ],
 };

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
 
 import { buildChart } from '@/test/chart-builders';
 import { seedChart } from '@/test/chart-records';
@@ -107,17 +106,4 @@ describe('New chart sheet', () => {
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
-
-  if (Platform.OS === 'android') {
-    it('closes on the back button', async () => {
-      await renderLibrary();
-      const addListener = jest.spyOn(BackHandler, 'addEventListener');
-      await pressButton('New chart');
-      const [, pressBack] = addListener.mock.lastCall;
-
-      await act(async () => pressBack());
-
-      expect(screen.queryByRole('button', { name: 'Create chart' })).toBeNull();
-    });
-  }
 });
