@@ -61,6 +61,14 @@ export function findSlotAtTick(grid: SlotGrid, tick: number): number | undefined
   return slot === -1 ? undefined : slot;
 }
 
+/** Returns the slot whose onset is closest to `tick`. A tie goes to the earlier slot. */
+export function findNearestSlot(grid: SlotGrid, tick: number): number {
+  const slot = grid.slots.findIndex(
+    (gridSlot) => tick <= gridSlot.tick + gridSlot.durationTicks / 2,
+  );
+  return slot === -1 ? grid.slots.length - 1 : slot;
+}
+
 /** Returns the ticks from the start of the beamed group that contains `tick`. */
 export function getOffsetInGroup(timeSig: TimeSig, tick: number): number {
   let offsetTicks = tick;

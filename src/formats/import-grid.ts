@@ -1,10 +1,5 @@
 import type { Subdivision, TimeSig, Tuplet } from '@/src/chart/model';
-import {
-  getBeatTicks,
-  TICKS_PER_QUARTER,
-  TICKS_PER_WHOLE,
-  type SlotGrid,
-} from '@/src/chart/slot-grid';
+import { getBeatTicks, TICKS_PER_QUARTER, TICKS_PER_WHOLE } from '@/src/chart/slot-grid';
 import { SUBDIVISIONS } from '@/src/chart/subdivisions';
 import { TIME_SIGS } from '@/src/chart/time-signatures';
 import { range, sumBy } from 'es-toolkit';
@@ -45,14 +40,6 @@ export function fitGrid(
       candidate >= beatUnit && sumRoundingError(straightTicks, TICKS_PER_WHOLE / candidate) === 0,
   );
   return { subdivision: subdivision ?? FINEST_SUBDIVISION, tuplets };
-}
-
-/** Returns the slot whose onset is closest to `tick`. A tie goes to the earlier slot. */
-export function findNearestSlot(grid: SlotGrid, tick: number): number {
-  const slot = grid.slots.findIndex(
-    (gridSlot) => tick <= gridSlot.tick + gridSlot.durationTicks / 2,
-  );
-  return slot === -1 ? grid.slots.length - 1 : slot;
 }
 
 /** Returns undefined when a straight grid suits the beat's `onsets` at least as well. */

@@ -1,9 +1,9 @@
 import { ARTICULATION_NAMES, PIECES, supportsArticulation } from '@/src/chart/kit';
 import { sortNotes } from '@/src/chart/measures';
 import type { Articulation, Hand, Measure, Note, Piece, TimeSig } from '@/src/chart/model';
-import { getSlotGrid, type SlotGrid } from '@/src/chart/slot-grid';
+import { findNearestSlot, getSlotGrid, type SlotGrid } from '@/src/chart/slot-grid';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
-import { findNearestSlot, fitGrid } from './import-grid';
+import { fitGrid } from './import-grid';
 import type { WarningCollector } from './import-warnings';
 
 export interface TimedNote {

@@ -1,4 +1,4 @@
-import { minBy, range as listIntegers, sumBy } from 'es-toolkit';
+import { range as listIntegers, sumBy } from 'es-toolkit';
 
 import {
   createRange,
@@ -8,7 +8,7 @@ import {
 } from '../measure-range';
 import { getMeasureAt, listMeasures } from '../measures';
 import type { ChartContent, Measure, Subdivision, TimeSig, Tuplet } from '../model';
-import { findSlotAtTick, getMeasureGrid, getSlotGrid, type SlotGrid } from '../slot-grid';
+import { findNearestSlot, findSlotAtTick, getMeasureGrid, getSlotGrid } from '../slot-grid';
 import { fitSubdivision, isSubdivisionValid } from '../subdivisions';
 import { getMeasureTimeSig, supportsTuplets, TIME_SIGS } from '../time-signatures';
 import { setHairpins } from './hairpins';
@@ -158,9 +158,4 @@ function moveHairpinAnchors(before: ChartContent, after: ChartContent): ChartCon
     endSlot: moveSlot(hairpin.endMeasureId, hairpin.endSlot),
   }));
   return setHairpins(after, hairpins);
-}
-
-/** Of two equally near slots, returns the earlier. */
-function findNearestSlot({ slots }: SlotGrid, tick: number): number {
-  return minBy(listIntegers(slots.length), (slot) => Math.abs(slots[slot].tick - tick)) ?? 0;
 }
