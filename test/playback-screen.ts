@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { ChartContent } from '@/src/chart/model';
 
 import { seedChart } from './chart-records';
 import { createFakeServices } from './fake-services';
+import { advanceTime } from './fake-timers';
 import { renderApp } from './render-app';
 
 /** Opens `content` in the Editor and returns the fake audio service. */
@@ -11,10 +12,6 @@ export async function openChart(content: ChartContent) {
   const services = createFakeServices();
   await renderApp(services, `/chart/${seedChart(services.fileStore, content)}`);
   return services.audio;
-}
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {

@@ -5,6 +5,7 @@ import { buildChart } from '@/test/chart-builders';
 import { readRecord } from '@/test/chart-records';
 import { createFakeConnection, createFakeServer } from '@/test/fake-server';
 import { createFakeServices } from '@/test/fake-services';
+import { advanceTime } from '@/test/fake-timers';
 
 import { LibraryProvider, useLibrary, useRepository } from '../library-context';
 import { ServicesContext } from '../services-context';
@@ -14,10 +15,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.mocked(AppState.addEventListener).mockClear();
 });
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function changeAppState(appState: AppStateStatus) {
   const { calls } = jest.mocked(AppState.addEventListener).mock;

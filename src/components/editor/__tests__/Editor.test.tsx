@@ -5,16 +5,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { buildChart } from '@/test/chart-builders';
 import { seedChart } from '@/test/chart-records';
 import { createFakeServices } from '@/test/fake-services';
+import { advanceTime } from '@/test/fake-timers';
 import { renderApp } from '@/test/render-app';
 
 async function renderEditor(content = buildChart()) {
   const services = createFakeServices();
   await renderApp(services, `/chart/${seedChart(services.fileStore, content)}`);
   return services;
-}
-
-async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function pressControls(...labels) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { range } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import type { ChartContent } from '@/src/chart/model';
 import { buildChart } from '@/test/chart-builders';
 import { seedChart } from '@/test/chart-records';
 import { createFakeServices } from '@/test/fake-services';
+import { advanceTime } from '@/test/fake-timers';
 import { renderApp } from '@/test/render-app';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
@@ -19,18 +20,14 @@ function setRegion(regionCode: string | null) {
   (getLocales as jest.Mock).mockReturnValue([{ regionCode }]);
 }
 
-async function advanceTime(durationMs = 1000) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function openExport(content: ChartContent = GROOVE) {
   await renderApp(services, `/chart/${seedChart(services.fileStore, content)}/export`);
-  await advanceTime();
+  await advanceTime(1000);
 }
 
 async function pressControl(role: 'button' | 'radio', name: string) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
+  await advanceTime(1000);
 }
 
 function layOutPreview() {
@@ -152,7 +149,7 @@ describe('Export screen', () => {
     await openExport(buildChart(range(4).map(() => ({ repeatEnd: true, repeatCount: 16 }))));
     await pressControl('button', 'Other formats');
     await pressControl('button', 'MIDI');
-    await advanceTime();
+    await advanceTime(1000);
 
     expect(screen.getByText(/more than 20,000 measures/)).toBeOnTheScreen();
     expect(services.exporter.sharedFiles).toEqual([]);

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildChart } from '@/test/chart-builders';
-import { advanceTime, openChart, pressControl } from '@/test/playback-screen';
+import { advanceTime } from '@/test/fake-timers';
+import { openChart, pressControl } from '@/test/playback-screen';
 
 /** A measure lasts two seconds. */
 const CHART = buildChart([

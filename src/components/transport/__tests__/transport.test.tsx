@@ -2,7 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { buildChart } from '@/test/chart-builders';
-import { advanceTime, openChart, pressControl } from '@/test/playback-screen';
+import { advanceTime } from '@/test/fake-timers';
+import { openChart, pressControl } from '@/test/playback-screen';
 
 let audio;
 

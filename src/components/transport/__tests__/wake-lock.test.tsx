@@ -2,7 +2,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { act } from 'expo-router/testing-library';
 
 import { buildChart } from '@/test/chart-builders';
-import { advanceTime, openChart, pressControl } from '@/test/playback-screen';
+import { advanceTime } from '@/test/fake-timers';
+import { openChart, pressControl } from '@/test/playback-screen';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
